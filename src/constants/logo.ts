@@ -1,0 +1,9 @@
+export const LOGO_SIZE = 100;
+
+/** A low sun over calm water. The app's icons are rendered from this path. */
+export const LOGO_PATH = [
+  'M23,48 a27,27 0 0 1 54,0 Z',
+  'M13,55 h74 a3,3 0 0 1 0,6 h-74 a3,3 0 0 1 0,-6 Z',
+  'M28,67 h44 a3,3 0 0 1 0,6 h-44 a3,3 0 0 1 0,-6 Z',
+  'M42,79 h16 a3,3 0 0 1 0,6 h-16 a3,3 0 0 1 0,-6 Z',
+].join(' ');

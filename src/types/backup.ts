@@ -1,0 +1,2 @@
+export type BackupDrive = object;
+export type KeyStore = object;
