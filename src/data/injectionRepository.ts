@@ -1,0 +1,19 @@
+import type { SqlConnection } from '../types/database';
+import { type Injection, injectionSchema } from '../types/medication';
+import type { DateRange } from '../types/primitives';
+import { getInstantBounds } from './instantBounds';
+import { defineTable } from './table';
+
+export const injectionTable = defineTable({
+  name: 'injections',
+  schema: injectionSchema,
+  keyColumns: ['id'],
+});
+
+export function listInjections(connection: SqlConnection, range: DateRange): Promise<Injection[]> {
+  return injectionTable.selectAll(
+    connection,
+    'WHERE givenAt >= ? AND givenAt < ? ORDER BY givenAt',
+    getInstantBounds(range),
+  );
+}

@@ -1,0 +1,13 @@
+import { type PeriodStart, periodStartSchema } from '../types/context';
+import type { SqlConnection } from '../types/database';
+import { defineTable } from './table';
+
+export const periodStartTable = defineTable({
+  name: 'periodStarts',
+  schema: periodStartSchema,
+  keyColumns: ['date'],
+});
+
+export function listPeriodStarts(connection: SqlConnection): Promise<PeriodStart[]> {
+  return periodStartTable.selectAll(connection, 'ORDER BY date');
+}
