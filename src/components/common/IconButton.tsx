@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({
+  icon,
+  label,
+  color,
+  isDisabled,
+  onPress,
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+});

@@ -1,0 +1,31 @@
+export const menu = {
+  sections: {
+    journal: 'Journal',
+    app: 'App',
+    help: 'Help',
+    tracking: 'Tracking',
+    data: 'Your data',
+    legal: 'Credits',
+  },
+  routes: {
+    Habits: { label: 'Habits', description: 'Daily Yes/No questions to test as triggers' },
+    Reports: { label: 'Reports', description: 'A PDF for your neurologist' },
+    Cycle: { label: 'Cycle', description: 'Cycle mode and period dates' },
+    Settings: { label: 'Settings', description: 'Language, permissions, backup and export' },
+    QuickStartGuide: {
+      label: 'Widgets and shortcuts',
+      description: 'Log an attack without opening the app',
+    },
+    UrgentHelp: { label: 'Urgent help', description: 'When a headache cannot wait' },
+    About: { label: 'About', description: 'Disclaimer, privacy and licences' },
+    Licenses: { label: 'Licences', description: 'Open-source software and fonts' },
+    DataSources: { label: 'Data sources', description: 'Health data, location and weather' },
+    TrackedDays: { label: 'Tracked days', description: 'Journal start date and breaks' },
+    Security: { label: 'App lock', description: 'Keep the journal behind your phone’s lock' },
+    Backup: { label: 'Backup', description: 'An encrypted copy on your own drive' },
+    Restore: { label: 'Restore', description: 'From a backup or an export' },
+    Export: { label: 'Export', description: 'The whole journal as JSON and CSV' },
+    Import: { label: 'Import', description: 'From Migraine Buddy or a spreadsheet' },
+    DeleteData: { label: 'Delete all data', description: 'Erase the journal from this phone' },
+  },
+};
