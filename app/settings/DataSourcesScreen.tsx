@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DataSourcesScreen(): ReactNode {
+  return null;
+}

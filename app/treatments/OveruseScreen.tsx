@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OveruseScreen(): ReactNode {
+  return null;
+}

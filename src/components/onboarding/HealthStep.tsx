@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Button } from '../common/Button';
+import type { StepProps } from './StepLayout';
+
+export function HealthStep({ onNext }: StepProps): ReactNode {
+  return <Button label="Skip" onPress={onNext} />;
+}

@@ -1,0 +1,17 @@
+import { findOpenAttack } from '../../data/attackRepository';
+import { getSettings } from '../../data/settingsRepository';
+import type { Dependencies } from '../../types/dependencies';
+import type { Settings } from '../../types/settings';
+
+interface RootState {
+  settings: Settings;
+  hasOpenAttack: boolean;
+}
+
+/** Loads what the app needs before its first screen. */
+export function loadRootState({ database }: Dependencies): Promise<RootState> {
+  return database.runQuery(async (connection) => ({
+    settings: await getSettings(connection),
+    hasOpenAttack: (await findOpenAttack(connection)) !== null,
+  }));
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../../types/dependencies';
+
+export function openSystemSettings({ device }: Dependencies): Promise<void> {
+  return device.openSystemSettings();
+}
