@@ -1,0 +1,7 @@
+export function createDevBackupDrive(): object {
+  return {};
+}
+
+export function createDevKeyStore(): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DevPdfPrinter = object;
+
+export function createDevPdfPrinter(_files: unknown): DevPdfPrinter {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FakeBackupDrive = object;
+
+export function createFakeBackupDrive(): FakeBackupDrive {
+  return {};
+}

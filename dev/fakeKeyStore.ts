@@ -1,0 +1,5 @@
+export type FakeKeyStore = object;
+
+export function createFakeKeyStore(): FakeKeyStore {
+  return {};
+}

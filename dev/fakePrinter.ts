@@ -1,0 +1,5 @@
+export type FakePdfPrinter = object;
+
+export function createFakePdfPrinter(_files: unknown): FakePdfPrinter {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FakeDeviceSecurity = object;
+
+export function createFakeDeviceSecurity(): FakeDeviceSecurity {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FakeWeatherSource = object;
+
+export function createFakeWeatherSource(): FakeWeatherSource {
+  return {};
+}

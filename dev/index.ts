@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { createDevEnvironment } from './createDevEnvironment';
+import { DevApp } from './DevApp';
+
+// On by default on a phone. In a browser it keeps inactive routes out of the tab order.
+enableScreens();
+
+const environment = createDevEnvironment();
+
+registerRootComponent(() => createElement(DevApp, { environment }));

@@ -1,0 +1,26 @@
+import { createNodeDependencies, type NodeDependencies } from '../dev/node/createNodeDependencies';
+import { readJournal } from '../src/data/journalRepository';
+import type { Dependencies } from '../src/types/dependencies';
+import { buildJournal, type JournalOverrides } from './builders';
+
+export const TEST_NOW = '2026-06-30T15:00:00+02:00';
+
+export type TestDependencies = NodeDependencies;
+
+interface TestOptions extends JournalOverrides {
+  now?: string;
+  timeZone?: string;
+}
+
+/** Returns an onboarded journal with the given rows on real SQLite, with the clock stopped in Paris. */
+export function createTestDependencies({
+  now = TEST_NOW,
+  timeZone = 'Europe/Paris',
+  ...journalOverrides
+}: TestOptions = {}) {
+  return createNodeDependencies({ now, timeZone, journal: buildJournal(journalOverrides) });
+}
+
+export function readStoredJournal({ database }: Dependencies) {
+  return database.runQuery(readJournal);
+}
