@@ -1,1 +1,4 @@
-export const analyses = {};
+export const analyses = {
+  showChart: 'Chart',
+  showTable: 'Table',
+};
