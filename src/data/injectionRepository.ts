@@ -17,3 +17,16 @@ export function listInjections(connection: SqlConnection, range: DateRange): Pro
     getInstantBounds(range),
   );
 }
+
+/** Returns the latest injection of each medication. */
+export function listLatestInjections(connection: SqlConnection): Promise<Injection[]> {
+  return injectionTable.selectAll(
+    connection,
+    `WHERE rowid IN (
+       SELECT (
+         SELECT rowid FROM injections
+         WHERE medicationId = medications.id ORDER BY givenAt DESC LIMIT 1
+       ) FROM medications
+     )`,
+  );
+}
