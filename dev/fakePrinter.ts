@@ -1,5 +1,12 @@
-export type FakePdfPrinter = object;
+import type { FileExchange } from '../src/types/files';
+import type { PdfPrinter } from '../src/types/printer';
 
-export function createFakePdfPrinter(_files: unknown): FakePdfPrinter {
-  return {};
+export type FakePdfPrinter = PdfPrinter;
+
+/** Writes the document's HTML where a phone writes the PDF. */
+export function createFakePdfPrinter(files: FileExchange): FakePdfPrinter {
+  return {
+    printToFile: ({ html, fileName }) =>
+      files.writeTemporaryFile(fileName, new TextEncoder().encode(html)),
+  };
 }
