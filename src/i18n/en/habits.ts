@@ -1,1 +1,40 @@
-export const habits = {};
+export const habits = {
+  today: 'Today’s habits',
+  choose: 'Choose habits to follow',
+  week: 'Last 7 days',
+  gridHint: 'Tap a day once for Yes and again for No. Today is on the right.',
+  answers: { yes: 'Yes', no: 'No', unanswered: 'Unanswered' },
+  noToRemaining: 'Answer No to the rest',
+  incompleteDays_one: '{{count}} recent day to complete',
+  incompleteDays_other: '{{count}} recent days to complete',
+  list: 'Your habits',
+  emptyTitle: 'No habits yet',
+  emptyMessage:
+    'Add something you suspect, then answer Yes or No each day. The No days count just as much.',
+  add: 'Add a habit',
+  edit: 'Edit the habit',
+  name: 'Name',
+  archive: 'Archive',
+  unarchive: 'Unarchive',
+  archived: 'Archived, still in your analyses',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'All its answers are deleted too. To keep them in your analyses, archive it instead.',
+  confirmDelete: 'Delete with its answers',
+  deleted: 'Habit deleted',
+  suggestionsLabel: 'Common ones',
+  addSuggestion: 'Add {{name}}',
+  suggestions: {
+    alcohol: 'Alcohol',
+    skippedMeal: 'Skipped meal',
+    stress: 'Stressful day',
+    caffeine: 'Extra caffeine',
+    screens: 'Long screen time',
+    dehydration: 'Not enough water',
+  },
+  errors: {
+    empty: 'Enter a name.',
+    tooLong: 'Use {{maxLength}} characters at most.',
+    duplicate: 'You already have a habit with this name.',
+  },
+};

@@ -1,1 +1,40 @@
-export const habits = {};
+export const habits = {
+  today: 'Habitudes du jour',
+  choose: 'Choisir des habitudes à suivre',
+  week: '7 derniers jours',
+  gridHint: 'Touchez un jour une fois pour Oui, deux fois pour Non. Aujourd’hui est à droite.',
+  answers: { yes: 'Oui', no: 'Non', unanswered: 'Sans réponse' },
+  noToRemaining: 'Répondre Non au reste',
+  incompleteDays_one: '{{count}} jour récent à compléter',
+  incompleteDays_other: '{{count}} jours récents à compléter',
+  list: 'Vos habitudes',
+  emptyTitle: 'Aucune habitude pour l’instant',
+  emptyMessage:
+    'Ajoutez ce que vous soupçonnez, puis répondez Oui ou Non chaque jour. Les jours «\u00a0Non\u00a0» comptent tout autant.',
+  add: 'Ajouter une habitude',
+  edit: 'Modifier l’habitude',
+  name: 'Nom',
+  archive: 'Archiver',
+  unarchive: 'Désarchiver',
+  archived: 'Archivée, toujours dans vos analyses',
+  deleteTitle: 'Supprimer «\u00a0{{name}}\u00a0»\u00a0?',
+  deleteMessage:
+    'Toutes ses réponses seront aussi supprimées. Pour les garder dans vos analyses, archivez-la plutôt.',
+  confirmDelete: 'Supprimer avec ses réponses',
+  deleted: 'Habitude supprimée',
+  suggestionsLabel: 'Habitudes courantes',
+  addSuggestion: 'Ajouter {{name}}',
+  suggestions: {
+    alcohol: 'Alcool',
+    skippedMeal: 'Repas sauté',
+    stress: 'Journée stressante',
+    caffeine: 'Excès de caféine',
+    screens: 'Écrans prolongés',
+    dehydration: 'Pas assez d’eau',
+  },
+  errors: {
+    empty: 'Saisissez un nom.',
+    tooLong: 'Utilisez {{maxLength}}\u00a0caractères au plus.',
+    duplicate: 'Vous avez déjà une habitude de ce nom.',
+  },
+};
