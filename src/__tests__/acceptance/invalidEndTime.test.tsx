@@ -11,7 +11,7 @@ async function saveEndBeforeStart() {
   });
   await renderApp(dependencies);
   await openTab('History');
-  await pressButton(/^Wed 10 Jun/);
+  await pressButton(/Wed 10 Jun/);
   await pickValue('End, time', '07:00');
   await pressButton('Save');
   return dependencies;
