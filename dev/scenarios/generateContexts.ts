@@ -1,4 +1,5 @@
-import { addDays, countDaysBetween, toDayNumber } from '../../src/domain/dates';
+import type { CycleLookup } from '../../src/domain/cycle/cycleValues';
+import { addDays, toDayNumber } from '../../src/domain/dates';
 import { resolveLocalTime } from '../../src/domain/instants';
 import type { DailyContext, PeriodStart } from '../../src/types/context';
 import type { GeneratorContext } from './generatorContext';
@@ -22,7 +23,7 @@ export function generatePeriodStarts({ random, range }: GeneratorContext): Perio
 
 export function generateDailyContexts(
   { clock, random, pastDates }: GeneratorContext,
-  periodStarts: PeriodStart[],
+  getCycleValues: CycleLookup,
 ): DailyContext[] {
   let pressureHpa = MEAN_PRESSURE_HPA;
 
@@ -32,7 +33,7 @@ export function generateDailyContexts(
     const winterWeight = Math.cos((2 * Math.PI * (toDayNumber(date) - 15)) / 365.25);
     const sleepMin = Math.round(random.drawNormal(420, 55));
     const intenseWorkout = random.drawBoolean(0.15);
-    const periodStart = periodStarts.findLast((start) => start.date <= date);
+    const { cycleDay, cyclePhase } = getCycleValues(date);
     return {
       date,
       capturedAt: resolveLocalTime(clock, date, '23:00'),
@@ -56,8 +57,8 @@ export function generateDailyContexts(
       wristTempDeltaC: roundToTenth(random.drawNormal(0, 0.25)),
       activeKcal24h: random.drawInteger(250, 550) + (intenseWorkout ? 300 : 0),
       intenseWorkout,
-      cycleDay: periodStart ? countDaysBetween(periodStart.date, date) + 1 : null,
-      cyclePhase: null,
+      cycleDay,
+      cyclePhase,
       missing: [],
     };
   });

@@ -1,3 +1,4 @@
+import { createCycleLookup } from '../../src/domain/cycle/cycleValues';
 import { addDays, getTrailingRange, listDates } from '../../src/domain/dates';
 import { getInstantDate, getToday, resolveLocalTime } from '../../src/domain/instants';
 import type { Attack } from '../../src/types/attack';
@@ -75,8 +76,14 @@ export function generateJournal({
     createId: () => drawUuid(random),
   };
 
+  const settings = settingsSchema.parse({
+    journalStartDate: range.startDate,
+    language,
+    cycleMode: 'health',
+    disclaimerAcceptedAt: resolveLocalTime(clock, range.startDate, '09:00'),
+  });
   const periodStarts = generatePeriodStarts(context);
-  const dailyContexts = generateDailyContexts(context, periodStarts);
+  const dailyContexts = generateDailyContexts(context, createCycleLookup(settings, periodStarts));
   const contextsByDate = new Map(dailyContexts.map((day) => [day.date, day]));
   const { alcoholDates, ...habitTables } = generateHabits(context);
   const { acuteMedications, firstInjectionDate, ...treatmentTables } = generateTreatments(context);
@@ -98,12 +105,7 @@ export function generateJournal({
   const { attacks, medicationIntakes } = generateAttacks(context, acuteMedications, getOnsetRisk);
   return {
     formatVersion: JOURNAL_FORMAT_VERSION,
-    settings: settingsSchema.parse({
-      journalStartDate: range.startDate,
-      language,
-      cycleMode: 'health',
-      disclaimerAcceptedAt: resolveLocalTime(clock, range.startDate, '09:00'),
-    }),
+    settings,
     attacks,
     medicationIntakes,
     contextSnapshots: attachSnapshots(context, attacks, contextsByDate),
