@@ -1,9 +1,14 @@
 /**
- * Returns the Benjamini-Hochberg adjusted value of each of `pValues`, in the same order: the lowest
- * false discovery rate at which its hypothesis is rejected.
+ * Returns the threshold of the Benjamini-Hochberg procedure: at `falseDiscoveryRate`, it rejects
+ * the hypotheses whose p-value is at most this value.
  */
-export function adjustPValues(pValues: readonly number[]): number[] {
+export function findRejectionThreshold(
+  pValues: readonly number[],
+  falseDiscoveryRate: number,
+): number {
   const sortedPValues = [...pValues].sort((a, b) => a - b);
-  const scaledPValues = sortedPValues.map((pValue, index) => (pValue * pValues.length) / (index + 1));
-  return pValues.map((pValue) => Math.min(...scaledPValues.slice(sortedPValues.indexOf(pValue))));
+  const largestRejected = sortedPValues.findLast(
+    (pValue, index) => pValue <= (falseDiscoveryRate * (index + 1)) / pValues.length,
+  );
+  return largestRejected ?? 0;
 }

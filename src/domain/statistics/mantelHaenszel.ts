@@ -18,6 +18,17 @@ export interface RiskRatio {
   upperBound: number;
 }
 
+/** Returns each group's share of cases. Neither group may be empty. */
+export function computeRisks(table: ContingencyTable): {
+  exposedRisk: number;
+  unexposedRisk: number;
+} {
+  return {
+    exposedRisk: table.exposedCaseCount / table.exposedCount,
+    unexposedRisk: table.unexposedCaseCount / table.unexposedCount,
+  };
+}
+
 /** A stratum that lacks one group adds nothing to the test or to the estimate. */
 function hasBothGroups(table: ContingencyTable): boolean {
   return table.exposedCount > 0 && table.unexposedCount > 0;

@@ -14,8 +14,8 @@ export function computePearsonR(
   let sumYY = 0;
   let sumXY = 0;
   for (let index = 0; index < count; index++) {
-    const x = xValues[index]! - xOrigin;
-    const y = yValues[index]! - yOrigin;
+    const x = (xValues[index] ?? NaN) - xOrigin;
+    const y = (yValues[index] ?? NaN) - yOrigin;
     sumX += x;
     sumY += y;
     sumXX += x * x;
