@@ -1,4 +1,5 @@
 export const analyses = {
+  period: 'Period',
   showChart: 'Chart',
   showTable: 'Table',
   correlations: {

@@ -1,4 +1,5 @@
 export const analyses = {
+  period: 'Période',
   showChart: 'Graphique',
   showTable: 'Tableau',
   correlations: {
