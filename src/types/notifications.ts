@@ -1,9 +1,15 @@
+import { z } from 'zod';
 import type { PermissionStatus } from './device';
-import type { Unsubscribe } from './primitives';
+import { idSchema, type Unsubscribe } from './primitives';
 
 /** What a tap on a reminder opens. */
-export type ReminderTarget =
-  { kind: 'attack'; attackId: string } | { kind: 'injection' } | { kind: 'preventiveDose' };
+export const reminderTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('attack'), attackId: idSchema }),
+  z.object({ kind: z.literal('injection') }),
+  z.object({ kind: z.literal('preventiveDose') }),
+]);
+
+export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 export interface Reminder {
   id: string;

@@ -1,5 +1,6 @@
 // A lock screen shows these, so none names a medication, a symptom or the condition.
 export const reminders = {
+  channelName: 'Reminders',
   attack: {
     title: 'How are you feeling?',
     body: 'Your journal entry is still open. Tap to close it and note what helped.',

@@ -1,7 +1,8 @@
 export const reminders = {
+  channelName: 'Rappels',
   attack: {
     title: 'Comment vous sentez-vous\u00a0?',
-    body: 'Une entrée de votre journal est encore ouverte. Touchez pour la terminer et noter ce qui a aidé.',
+    body: 'Une entrée de votre agenda est encore ouverte. Touchez pour la terminer et noter ce qui a aidé.',
   },
   injectionTomorrow: {
     title: 'Prévu demain',
