@@ -30,3 +30,21 @@ export function listLatestInjections(connection: SqlConnection): Promise<Injecti
      )`,
   );
 }
+
+export function findInjection(
+  connection: SqlConnection,
+  injectionId: string,
+): Promise<Injection | null> {
+  return injectionTable.selectFirst(connection, 'WHERE id = ?', [injectionId]);
+}
+
+export function upsertInjection(connection: SqlConnection, injection: Injection): Promise<void> {
+  return injectionTable.upsertRows(connection, [injection]);
+}
+
+export async function deleteInjectionRow(
+  connection: SqlConnection,
+  injectionId: string,
+): Promise<void> {
+  await connection.runStatement('DELETE FROM injections WHERE id = ?', [injectionId]);
+}

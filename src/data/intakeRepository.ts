@@ -10,6 +10,13 @@ export const intakeTable = defineTable({
   keyColumns: ['id'],
 });
 
+export function findIntake(
+  connection: SqlConnection,
+  intakeId: string,
+): Promise<MedicationIntake | null> {
+  return intakeTable.selectFirst(connection, 'WHERE id = ?', [intakeId]);
+}
+
 export function listIntakes(
   connection: SqlConnection,
   range: DateRange,

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../types/database';
 import { type Medication, medicationSchema } from '../types/medication';
+import type { CalendarDate } from '../types/primitives';
 import { defineTable } from './table';
 
 export const medicationTable = defineTable({
@@ -32,4 +33,15 @@ export async function insertMedicationIfAbsent(
   if ((await findMedication(connection, medication.id)) === null) {
     await medicationTable.insertRows(connection, [medication]);
   }
+}
+
+export async function setInjectionStopDate(
+  connection: SqlConnection,
+  medicationId: string,
+  stopDate: CalendarDate | null,
+): Promise<void> {
+  await connection.runStatement('UPDATE medications SET injectionStopDate = ? WHERE id = ?', [
+    stopDate,
+    medicationId,
+  ]);
 }

@@ -35,3 +35,35 @@ export function listPreventiveDoses(
     range.endDate,
   ]);
 }
+
+export function upsertPreventiveSchedule(
+  connection: SqlConnection,
+  schedule: PreventiveSchedule,
+): Promise<void> {
+  return preventiveScheduleTable.upsertRows(connection, [schedule]);
+}
+
+export function upsertPreventiveDose(
+  connection: SqlConnection,
+  dose: PreventiveDose,
+): Promise<void> {
+  return preventiveDoseTable.upsertRows(connection, [dose]);
+}
+
+/** Also deletes its medication's doses on the dates that no other schedule covers. */
+export async function deletePreventiveSchedule(
+  connection: SqlConnection,
+  scheduleId: string,
+): Promise<void> {
+  const coveringScheduleIds = `
+    SELECT id FROM preventiveSchedules
+    WHERE medicationId = dose.medicationId
+      AND dose.date BETWEEN startDate AND coalesce(endDate, dose.date)`;
+  await connection.runStatement(
+    `DELETE FROM preventiveDoses AS dose
+     WHERE EXISTS (${coveringScheduleIds} AND id = ?1)
+       AND NOT EXISTS (${coveringScheduleIds} AND id <> ?1)`,
+    [scheduleId],
+  );
+  await connection.runStatement('DELETE FROM preventiveSchedules WHERE id = ?', [scheduleId]);
+}

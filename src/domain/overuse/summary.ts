@@ -49,6 +49,10 @@ export interface OveruseSummary {
   acuteMedicationDates: Set<CalendarDate>;
 }
 
+export function isCountedForOveruse(medicationClass: MedicationClass): boolean {
+  return GROUP_BY_CLASS[medicationClass] !== null;
+}
+
 /** Summarizes the `intakes` dated within `range`, which is one month or 30 days at most. */
 export function computeOveruse(
   intakes: Pick<MedicationIntake, 'medicationId' | 'takenAt'>[],

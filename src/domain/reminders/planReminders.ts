@@ -7,6 +7,7 @@ import type { CalendarDate, TimeOfDay } from '../../types/primitives';
 import { addDays, listDates } from '../dates';
 import { MS_PER_HOUR, resolveLocalTime, toTimestampMs } from '../instants';
 import { isDoseTaken } from '../treatments/doses';
+import { type InjectedTreatment, listDueDates } from '../treatments/injections';
 import { isScheduleActive } from '../treatments/schedules';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -14,15 +15,15 @@ const MAX_REMINDER_COUNT = 60;
 const DOSE_REMINDER_DAY_COUNT = 30;
 export const INJECTION_REMINDER_TIME = '09:00';
 
-export interface ReminderSources {
+interface ReminderSources {
   today: CalendarDate;
   openAttack: Attack | null;
-  injectionDueDates: CalendarDate[];
+  injectedTreatments: InjectedTreatment[];
   schedules: PreventiveSchedule[];
   todayDoses: PreventiveDose[];
 }
 
-export interface PlannedReminder extends Omit<Reminder, 'title' | 'body'> {
+interface PlannedReminder extends Omit<Reminder, 'title' | 'body'> {
   messageKey: 'attack' | 'injectionTomorrow' | 'injectionToday' | 'preventiveDose';
 }
 
@@ -76,11 +77,11 @@ function planDoseReminders(clock: Clock, sources: ReminderSources): PlannedRemin
 }
 
 /**
- * Returns the reminders by priority, including those whose time has just passed. No reminder names
+ * Returns the reminders by priority, including those whose time has passed. No reminder names
  * a medication, so medications that are due together share one.
  */
 export function planReminders(clock: Clock, sources: ReminderSources): PlannedReminder[] {
-  const dueDates = [...new Set(sources.injectionDueDates)];
+  const dueDates = listDueDates(sources.injectedTreatments);
   return [
     ...(sources.openAttack ? [planAttackReminder(sources.openAttack)] : []),
     ...dueDates.flatMap((dueDate) => planInjectionReminders(clock, dueDate)),

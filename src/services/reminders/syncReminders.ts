@@ -5,7 +5,7 @@ import { listPreventiveDoses, listPreventiveSchedules } from '../../data/prevent
 import { getSettings } from '../../data/settingsRepository';
 import { getToday } from '../../domain/instants';
 import { planReminders } from '../../domain/reminders/planReminders';
-import { isTreatmentOngoing, listInjectedTreatments } from '../../domain/treatments/injections';
+import { listInjectedTreatments } from '../../domain/treatments/injections';
 import { getTranslator } from '../../i18n';
 import type { Dependencies } from '../../types/dependencies';
 import type { Reminder } from '../../types/notifications';
@@ -22,9 +22,7 @@ function loadExpectedReminders({ database, clock }: Dependencies): Promise<Remin
     const plannedReminders = planReminders(clock, {
       today,
       openAttack: await findOpenAttack(connection),
-      injectionDueDates: injectedTreatments
-        .filter(isTreatmentOngoing)
-        .map(({ dueDate }) => dueDate),
+      injectedTreatments,
       schedules: await listPreventiveSchedules(connection),
       todayDoses: await listPreventiveDoses(connection, { startDate: today, endDate: today }),
     });
