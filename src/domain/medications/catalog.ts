@@ -21,10 +21,68 @@ const NAMES_LONGEST_FIRST = MEDICATION_CATALOG.flatMap((entry) =>
   })),
 ).sort((a, b) => b.words.length - a.words.length);
 
-/** Returns the entry with the longest whole name in `text`: "Dafalgan codéine" is not "Dafalgan". */
+/** Ingredients of a combination that have no entry of their own. */
+const ADDITIVE_IDS = new Map([
+  ['caffeine', 'caffeine'],
+  ['cafeine', 'caffeine'],
+  ['opium', 'opium'],
+]);
+
+/** Words that turn a simple analgesic into a combination, as in "Nurofen Plus". */
+const COMBINATION_MARKER = /\b(plus(?! tard)|extra(?! strength)|dual|\w+codone|\w+codeine)\b/;
+
+/** "Tylenol 3" contains codeine, unlike "Tylenol 3 tablets". */
+const NUMBERED_TYLENOL = /tylenol ?(#|no\.? ?)?[34]\b(?! ?(x|g|tab|pill|cap|time|[ap]m|:))/i;
+
+/** A combination's id lists its ingredients. */
+function listIngredientIds(entry: CatalogEntry): string[] {
+  return entry.id.split(' + ');
+}
+
+function toIngredientKey(ingredientIds: string[]): string {
+  return [...new Set(ingredientIds)].sort().join();
+}
+
+const ENTRIES_BY_INGREDIENTS = new Map(
+  MEDICATION_CATALOG.map((entry) => [toIngredientKey(listIngredientIds(entry)), entry]),
+);
+
+/** Takes whole names out of `text`, longest first: "Dafalgan codéine" is not "Dafalgan". */
+function extractNames(text: string): { matches: CatalogMatch[]; otherWords: string[] } {
+  let remainingWords = toWordSequence(text.replace(NUMBERED_TYLENOL, 'Tylenol with codeine'));
+  const matches: CatalogMatch[] = [];
+  for (const { entry, name, words } of NAMES_LONGEST_FIRST) {
+    if (remainingWords.includes(words)) {
+      matches.push({ entry, name });
+      remainingWords = remainingWords.replace(words, ' ');
+    }
+  }
+  return { matches, otherWords: remainingWords.match(/\w+/g) ?? [] };
+}
+
+/**
+ * Returns the entry that has exactly the ingredients named in `text`, and the words that name none.
+ * Returns null for an unknown name or combination, whose class only the user can give.
+ */
+export function identifyMedication(text: string): (CatalogMatch & { otherWords: string[] }) | null {
+  const { matches, otherWords } = extractNames(text);
+  const ingredientIds = matches.flatMap(({ entry }) => listIngredientIds(entry));
+  if (matches.every(({ entry }) => entry.class === 'analgesic' || entry.class === 'nsaid')) {
+    if (COMBINATION_MARKER.test(otherWords.join(' '))) {
+      return null;
+    }
+    ingredientIds.push(...otherWords.flatMap((word) => ADDITIVE_IDS.get(word) ?? []));
+  }
+  const entry = ENTRIES_BY_INGREDIENTS.get(toIngredientKey(ingredientIds));
+  if (entry === undefined) {
+    return null;
+  }
+  const name = matches.find((match) => match.entry === entry)?.name ?? entry.en;
+  return { entry, name, otherWords };
+}
+
 export function findCatalogEntry(text: string): CatalogEntry | null {
-  const textWords = toWordSequence(text);
-  return NAMES_LONGEST_FIRST.find(({ words }) => textWords.includes(words))?.entry ?? null;
+  return identifyMedication(text)?.entry ?? null;
 }
 
 /** Returns one match per entry that has a word starting with `query`, shortest name first. */
