@@ -1,0 +1,22 @@
+import type { HeadacheType } from '../../../types/attack';
+import { type Cell, isAffirmative, isNegative, listCellItems, type Reading } from './cell';
+
+const MIGRAINE = /migrain|aura/;
+const NOT_MIGRAINE = /\b(non?|not|pas)\b.*migrain/;
+const OTHER_HEADACHE =
+  /headache|tension|cluster|sinus|cervic|other|cephalee|(mal|maux) de tete|algie|autre|\btth\b/;
+
+/** A row is a migraine unless it names another headache, or answers No under "Migraine". */
+export function readHeadacheType(cells: Cell[]): Reading<HeadacheType> {
+  const items = cells.flatMap(listCellItems);
+  const isMigraine = items.some((item) => MIGRAINE.test(item) && !NOT_MIGRAINE.test(item));
+  const isOther =
+    items.some((item) => OTHER_HEADACHE.test(item) || NOT_MIGRAINE.test(item)) ||
+    cells.some(({ value }) => isNegative(value));
+  return {
+    value: isOther && !isMigraine ? 'other' : 'migraine',
+    unreadCells: cells.filter(
+      ({ value }) => value !== 'migraine' && !isAffirmative(value) && !isNegative(value),
+    ),
+  };
+}

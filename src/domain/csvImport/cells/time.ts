@@ -1,0 +1,32 @@
+import type { TimeOfDay } from '../../../types/primitives';
+
+const TIME_PREFIX = /^(?:(?:a|at|vers|around|about) |[~@] ?)/;
+const TIME_PATTERN =
+  /^(\d{1,2}) ?(?:[:.h]|heures?)? ?([0-5]\d)?(?::\d\d(?:\.\d+)?| ?min)? ?(?:([ap])\.?m?\.?)?$/;
+
+/** "0.25" is either 00:25 or a spreadsheet's fraction of a day. */
+const DAY_FRACTION = /^0\./;
+
+const NAMED_TIMES = new Map([
+  ['noon', '12:00'],
+  ['midday', '12:00'],
+  ['midi', '12:00'],
+  ['midnight', '00:00'],
+  ['minuit', '00:00'],
+]);
+
+/** Reads a normalized "14:30", "14h30", "14h", "1430" or "2:30 pm". "24:00" is the end of a day. */
+export function parseTime(value: string): TimeOfDay | null {
+  const bareValue = value.replace(TIME_PREFIX, '');
+  const match = TIME_PATTERN.exec(bareValue);
+  if (match === null || DAY_FRACTION.test(bareValue)) {
+    return NAMED_TIMES.get(bareValue) ?? null;
+  }
+  const [, hourText, minutes = '00', meridiem] = match;
+  let hour = Number(hourText);
+  if (meridiem !== undefined && hour <= 12) {
+    hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
+  }
+  const time = `${String(hour).padStart(2, '0')}:${minutes}`;
+  return time <= '24:00' ? time : null;
+}
