@@ -1,1 +1,127 @@
-export const csvImport = {};
+export const csvImport = {
+  intro: {
+    title: 'Reprenez votre historique',
+    migraineBuddy: {
+      label: 'Depuis Migraine Buddy',
+      description: 'Exportez vos données dans un fichier CSV.',
+    },
+    spreadsheet: {
+      label: 'Depuis un tableur',
+      description:
+        'Une ligne par crise, en français ou en anglais, au format «\u00a0CSV UTF-8\u00a0».',
+    },
+    preview: {
+      label: 'Vous vérifiez d’abord',
+      description: 'Rien n’est ajouté sans votre accord, et vos saisies restent intactes.',
+    },
+  },
+  chooseFile: 'Choisir un fichier',
+  chooseOtherFile: 'Choisir un autre fichier',
+  closeFile: 'Fermer ce fichier',
+  reading: 'Lecture du fichier…',
+  rowCount_one: '{{count}} ligne',
+  rowCount_other: '{{count}} lignes',
+  fileErrors: {
+    title: 'Ce fichier n’a pas pu être lu',
+    notUtf8:
+      'Ouvrez-le dans votre tableur, choisissez Enregistrer sous ou Exporter, puis le format «\u00a0CSV UTF-8\u00a0». Choisissez ensuite le nouveau fichier.',
+    unbalancedQuote:
+      'La ligne {{rowNumber}} contient un guillemet mal placé. Retirez-le, puis choisissez à nouveau le fichier.',
+    noRows: 'Il est vide, ou ne contient que des noms de colonnes.',
+    tooLarge: 'Il dépasse {{maxSizeMb}}\u00a0Mo. Vérifiez que c’est le bon fichier.',
+  },
+  columns: {
+    title: 'Colonnes',
+    summary: 'Vérifiez le contenu de chaque colonne',
+    hint: 'Touchez une colonne pour indiquer ce qu’elle contient.',
+    unnamed: 'Colonne {{columnNumber}}',
+    example: 'Par exemple\u00a0: {{text}}',
+    missingStart:
+      'Touchez la colonne qui contient la date de chaque crise, et choisissez «\u00a0Début\u00a0».',
+  },
+  fields: {
+    start: 'Début (date, heure ou les deux)',
+    end: 'Fin (date, heure ou les deux)',
+    duration: 'Durée',
+    intensity: 'Intensité',
+    headacheType: 'Type de mal de tête',
+    painZones: 'Zones douloureuses',
+    symptoms: 'Symptômes pendant',
+    premonitorySymptoms: 'Symptômes avant',
+    medication: 'Médicament',
+    ratedMedication: 'Médicament, copié aussi dans les notes',
+    dose: 'Dose',
+    intakeTime: 'Heure de la prise',
+    startOffset: 'Fuseau horaire au début (minutes)',
+    endOffset: 'Fuseau horaire à la fin (minutes)',
+    notes: 'Notes',
+    labelledNote: 'Notes, avec le nom de la colonne',
+    ignored: 'Non importée',
+  },
+  dateOrder: {
+    title: 'Ordre des dates',
+    question: 'À quelle date correspond «\u00a0{{text}}\u00a0»\u00a0?',
+    dmy: 'Le jour d’abord',
+    mdy: 'Le mois d’abord',
+  },
+  durationUnit: {
+    title: 'Unité des durées',
+    question: 'Une durée de «\u00a0{{text}}\u00a0» est-elle en minutes ou en heures\u00a0?',
+    minutes: 'Minutes',
+    hours: 'Heures',
+  },
+  medications: {
+    title: 'Médicaments inconnus',
+    notMedication: 'Pas un médicament\u00a0: garder dans les notes',
+  },
+  tracking: {
+    title: 'Jours suivis',
+    question: 'Ce fichier contient-il toutes vos crises du {{startDate}} au {{endDate}}\u00a0?',
+    moveStart: 'Oui, commencer mon agenda le {{startDate}}',
+    trackRange: 'Oui, compter ces jours',
+    yesHint: 'Les autres jours de cette période comptent comme des jours sans crise.',
+    no: 'Non, ou je ne sais plus',
+    noHint: 'Les crises sont importées, et vos jours suivis ne changent pas.',
+  },
+  preview: {
+    title: 'Aperçu',
+    attacks: 'Crises',
+    intakes: 'Prises',
+    more_one: 'Et {{count}} autre',
+    more_other: 'Et {{count}} autres',
+    nothingNew: 'Aucune crise à importer',
+    nothingNewHint: 'Voyez ci-dessous pourquoi les lignes sont ignorées, ou vérifiez les colonnes.',
+    untimedAttacks_one:
+      '{{count}} crise n’a pas d’heure de début. Elle est placée à midi, ou à minuit si elle est longue ou date d’aujourd’hui.',
+    untimedAttacks_other:
+      '{{count}} crises n’ont pas d’heure de début. Elles sont placées à midi, ou à minuit si elles sont longues ou datent d’aujourd’hui.',
+    untimedIntakes_one: '{{count}} prise n’a pas d’heure. Elle est datée du début de sa crise.',
+    untimedIntakes_other:
+      '{{count}} prises n’ont pas d’heure. Chacune est datée du début de sa crise.',
+  },
+  skippedRows: 'Lignes ignorées',
+  unreadRows: 'Valeurs gardées dans les notes',
+  unreadHint:
+    'Ces lignes sont importées. Une valeur qui n’a pas été lue telle quelle est copiée dans les notes de sa crise.',
+  rowTitle: 'Ligne {{rowNumber}}',
+  showMore: 'Afficher la suite',
+  skipReasons: {
+    aboveHeader: 'hors du tableau des crises',
+    tooManyCells: 'plus de cellules que de colonnes',
+    missingDate: 'pas de date',
+    invalidDate: 'pas de date valide avec jour, mois et année',
+    startInFuture: 'début dans le futur',
+    endBeforeStart: 'fin avant le début',
+    endInFuture: 'fin dans le futur',
+    noAttack: 'jour sans crise',
+    repeatedInFile: 'même début qu’une ligne précédente',
+    alreadyInJournal: 'déjà dans votre agenda',
+  },
+  answerFirst: 'Répondez aux questions',
+  confirm_one: 'Importer {{count}} crise',
+  confirm_other: 'Importer {{count}} crises',
+  saving: 'Import en cours…',
+  saveFailed: 'Rien n’a été importé',
+  done_one: '{{count}} crise importée',
+  done_other: '{{count}} crises importées',
+};
