@@ -19,7 +19,7 @@ export type DetailParamList = {
   Intakes: undefined;
   IntakeForm: { intakeId?: string };
   PreventiveDetail: { medicationId: string };
-  ScheduleForm: { scheduleId?: string; previousScheduleId?: string; medicationId?: string };
+  ScheduleForm: { scheduleId?: string; previousScheduleId?: string };
   Injections: undefined;
   InjectionForm: { injectionId?: string; medicationId?: string };
   Habits: undefined;
