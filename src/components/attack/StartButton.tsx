@@ -11,7 +11,11 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export function StartButton(): ReactNode {
+interface StartButtonProps {
+  onStarted?(): void;
+}
+
+export function StartButton({ onStarted }: StartButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const playHaptic = useHaptic();
@@ -20,6 +24,7 @@ export function StartButton(): ReactNode {
     onSuccess() {
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility(t('attack.start.done'));
+      onStarted?.();
     },
   });
 
