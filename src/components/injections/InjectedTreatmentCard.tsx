@@ -4,6 +4,7 @@ import { getInstantDate } from '../../domain/instants';
 import { type InjectedTreatment, isTreatmentOngoing } from '../../domain/treatments/injections';
 import { useAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useInjectionStatus } from '../../hooks/useInjectionStatus';
 import { resumeInjections, stopInjections } from '../../services/treatments/injections';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -12,7 +13,6 @@ import { joinLabels } from '../common/joinLabels';
 import { TONES } from '../common/tones';
 import { ValueRow } from '../common/ValueRow';
 import { StopTreatmentButton } from '../treatments/StopTreatmentButton';
-import { useInjectionStatus } from './useInjectionStatus';
 
 interface InjectedTreatmentCardProps {
   treatment: InjectedTreatment;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { InjectedTreatment } from '../../domain/treatments/injections';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useInjectionStatus } from '../../hooks/useInjectionStatus';
 import { LinkRow } from '../common/LinkRow';
-import { useInjectionStatus } from './useInjectionStatus';
 
 interface InjectedTreatmentRowProps {
   treatment: InjectedTreatment;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../contexts/SettingsContext';
 import { isPreventiveClass } from '../../domain/medications/catalog';
 import { searchMedications } from '../../domain/medications/search';
+import { isCountedForOveruse } from '../../domain/overuse/summary';
 import { validateMedicationDraft } from '../../domain/treatments/validation';
 import { useTreatmentForm } from '../../hooks/useTreatmentForm';
 import { type MedicationFormData, saveMedication } from '../../services/medications/medicationForm';
@@ -61,24 +62,26 @@ export function MedicationForm({ title, data }: TreatmentFormProps<MedicationFor
           onChange={selectClass}
         />
         <HintText>{t('medicationSearch.classHint')}</HintText>
+        {draft.class !== null && !isCountedForOveruse(draft.class) && (
+          <SwitchRow
+            label={t('medications.isPreventive')}
+            description={t('medications.isPreventiveHint')}
+            value={draft.isPreventive}
+            onChange={(isPreventive) => updateDraft({ isPreventive })}
+          />
+        )}
       </Card>
-      <Card>
-        <SwitchRow
-          label={t('medications.isPreventive')}
-          description={t('medications.isPreventiveHint')}
-          value={draft.isPreventive}
-          onChange={(isPreventive) => updateDraft({ isPreventive })}
-        />
-        {isArchiveLocked && <HintText>{t('medications.archiveLocked')}</HintText>}
-        {!data.isNew && !isArchiveLocked && (
+      {isArchiveLocked && <HintText>{t('medications.archiveLocked')}</HintText>}
+      {!data.isNew && !isArchiveLocked && (
+        <Card>
           <SwitchRow
             label={t('medications.archived')}
             description={t('medications.archivedHint')}
             value={draft.archived}
             onChange={(archived) => updateDraft({ archived })}
           />
-        )}
-      </Card>
+        </Card>
+      )}
     </TreatmentFormLayout>
   );
 }

@@ -38,8 +38,11 @@ export function OveruseDetail({ overuse }: OveruseDetailProps): ReactNode {
       <Card>
         <StatGrid
           stats={[
-            { label: t('overuse.acuteDays'), value: String(acuteMedicationDates.size) },
-            { label: t('overuse.mohDays'), value: String(mohDates.size) },
+            {
+              label: t('overuse.acuteDays', { count: acuteMedicationDates.size }),
+              value: String(acuteMedicationDates.size),
+            },
+            { label: t('overuse.mohDays', { count: mohDates.size }), value: String(mohDates.size) },
           ]}
         />
       </Card>

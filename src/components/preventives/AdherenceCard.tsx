@@ -17,7 +17,7 @@ export function AdherenceCard({ periods }: AdherenceCardProps): ReactNode {
     ratio === null
       ? []
       : {
-          label: t('treatments.adherence.counts', { dayCount, takenCount, count: scheduledCount }),
+          label: t('treatments.adherence.counts', { dayCount, count: takenCount, scheduledCount }),
           value: formatPercent(ratio),
         },
   );

@@ -38,7 +38,7 @@ export function PreventivesCard({ treatments }: PreventivesCardProps): ReactNode
     const { medication, schedules, latestSchedule, adherence } = treatment;
     const activeSchedule = schedules.find((schedule) => isScheduleActive(schedule, today));
     return (
-      <Column key={medication.id} gap="xs">
+      <Column key={medication.id} gap="sm">
         <LinkRow
           label={medication.name}
           description={

@@ -46,6 +46,7 @@ export function ScheduleForm({ title, data }: TreatmentFormProps<ScheduleFormDat
 
   return (
     <TreatmentFormLayout title={title} form={form}>
+      {!data.isNew && <HintText>{t('treatments.schedule.editHint')}</HintText>}
       <Card title={fixedMedication?.name}>
         {fixedMedication ? (
           <FieldError message={getFieldError('medication')} />

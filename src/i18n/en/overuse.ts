@@ -1,11 +1,14 @@
 export const overuse = {
   title: 'Medication days',
   description: 'Against overuse thresholds',
-  attacks: 'Attacks',
-  mohDays: 'MOH days',
+  attacks_one: 'Attack',
+  attacks_other: 'Attacks',
+  mohDays_one: 'MOH day',
+  mohDays_other: 'MOH days',
   mohHint:
     'MOH (medication-overuse headache) days: those with a triptan, or with a painkiller that reached its threshold.',
-  acuteDays: 'Days with acute medication',
+  acuteDays_one: 'Day with acute medication',
+  acuteDays_other: 'Days with acute medication',
   period: 'Period',
   periods: { month: 'This month', last30Days: 'Last 30 days' },
   byGroup: 'Days of use / threshold',

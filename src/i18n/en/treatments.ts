@@ -18,8 +18,8 @@ export const treatments = {
   adherence: {
     title: 'Adherence',
     overDays: 'Adherence over {{dayCount}} days',
-    counts_one: 'Last {{dayCount}} days\n{{takenCount}} of {{count}} dose',
-    counts_other: 'Last {{dayCount}} days\n{{takenCount}} of {{count}} doses',
+    counts_one: 'Last {{dayCount}} days\n{{count}} dose of {{scheduledCount}}',
+    counts_other: 'Last {{dayCount}} days\n{{count}} doses of {{scheduledCount}}',
     none: 'There is no recent dose to count.',
   },
   schedule: {
@@ -33,6 +33,8 @@ export const treatments = {
     dose: 'Dose, as prescribed',
     dosesPerDay: 'Doses per day',
     startDate: 'First day',
+    editHint:
+      'An edit applies to every day of this schedule, past days included. For a new prescription, go back and record a change of dose.',
     successorHint: 'Earlier days keep their previous schedule.',
     hasEnd: 'Set a last day',
     endDate: 'Last day',
@@ -46,7 +48,7 @@ export const treatments = {
   stop: {
     action: 'Mark as stopped',
     message:
-      'Accalmie will no longer expect this treatment or remind you of it. Its history is kept.',
+      'After this day, Accalmie no longer expects this treatment or reminds you of it. Its history is kept.',
     date: 'Last day of treatment',
     confirm: 'Save the stop date',
   },

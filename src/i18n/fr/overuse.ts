@@ -1,11 +1,14 @@
 export const overuse = {
   title: 'Jours de prise',
   description: 'Face aux seuils d’abus',
-  attacks: 'Crises',
-  mohDays: 'Jours CAM',
+  attacks_one: 'Crise',
+  attacks_other: 'Crises',
+  mohDays_one: 'Jour CAM',
+  mohDays_other: 'Jours CAM',
   mohHint:
     'Jours CAM (céphalée par abus médicamenteux)\u00a0: ceux avec un triptan, ou un antidouleur ayant atteint son seuil.',
-  acuteDays: 'Jours avec traitement de crise',
+  acuteDays_one: 'Jour avec traitement de crise',
+  acuteDays_other: 'Jours avec traitement de crise',
   period: 'Période',
   periods: { month: 'Ce mois-ci', last30Days: '30 derniers jours' },
   byGroup: 'Jours de prise / seuil',

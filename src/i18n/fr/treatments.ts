@@ -18,8 +18,8 @@ export const treatments = {
   adherence: {
     title: 'Observance',
     overDays: 'Observance sur {{dayCount}} jours',
-    counts_one: '{{dayCount}} derniers jours\n{{takenCount}} sur {{count}} prise',
-    counts_other: '{{dayCount}} derniers jours\n{{takenCount}} sur {{count}} prises',
+    counts_one: '{{dayCount}} derniers jours\n{{count}} prise sur {{scheduledCount}}',
+    counts_other: '{{dayCount}} derniers jours\n{{count}} prises sur {{scheduledCount}}',
     none: 'Aucune prise récente à compter.',
   },
   schedule: {
@@ -33,6 +33,8 @@ export const treatments = {
     dose: 'Dose prescrite',
     dosesPerDay: 'Prises par jour',
     startDate: 'Premier jour',
+    editHint:
+      'Une modification vaut pour tous les jours de cette posologie, même passés. Pour une nouvelle ordonnance, revenez noter un changement de dose.',
     successorHint: 'Les jours antérieurs gardent leur ancienne posologie.',
     hasEnd: 'Indiquer un dernier jour',
     endDate: 'Dernier jour',
@@ -46,7 +48,7 @@ export const treatments = {
   stop: {
     action: 'Noter l’arrêt',
     message:
-      'Accalmie n’attendra plus ce traitement et ne vous le rappellera plus. Son historique est conservé.',
+      'Après ce jour, Accalmie n’attendra plus ce traitement et ne vous le rappellera plus. Son historique est conservé.',
     date: 'Dernier jour de traitement',
     confirm: 'Enregistrer l’arrêt',
   },

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween } from '../../domain/dates';
-import type { InjectedTreatment } from '../../domain/treatments/injections';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useNow';
-import type { Tone } from '../common/tones';
+import { countDaysBetween } from '../domain/dates';
+import type { InjectedTreatment } from '../domain/treatments/injections';
+import { useFormatter } from './useFormatter';
+import { useToday } from './useNow';
 
 interface InjectionStatus {
   label: string;
-  tone: Tone;
+  tone: 'neutral' | 'warning' | 'danger';
 }
 
 export function useInjectionStatus({ medication, dueDate }: InjectedTreatment): InjectionStatus {
