@@ -8,14 +8,14 @@ import { computeMean, computeMedian } from '../statistics/descriptive';
 const DAYS_PER_WEEK = 7;
 
 /** `startTime` is inclusive and `endTime` exclusive. */
-export const DAY_PARTS = [
+const DAY_PARTS = [
   { name: 'night', startTime: '00:00', endTime: '06:00' },
   { name: 'morning', startTime: '06:00', endTime: '12:00' },
   { name: 'afternoon', startTime: '12:00', endTime: '18:00' },
   { name: 'evening', startTime: '18:00', endTime: '24:00' },
 ] as const;
 
-export type DayPartName = (typeof DAY_PARTS)[number]['name'];
+type DayPart = (typeof DAY_PARTS)[number];
 
 /** The number of attacks per zone. A zone without an attack is absent. */
 export type LocationCounts = Partial<Record<PainZoneId, number>>;
@@ -35,7 +35,7 @@ export interface AttackSeverity {
 }
 
 export interface OnsetCounts {
-  byDayPart: { dayPart: DayPartName; onsetCount: number }[];
+  byDayPart: (DayPart & { onsetCount: number })[];
   /** Monday first. */
   byWeekday: number[];
 }
@@ -77,9 +77,10 @@ export function countOnsets(attacks: Attack[]): OnsetCounts {
   const times = attacks.map(({ startAt }) => getInstantTime(startAt));
   const weekdayIndexes = attacks.map(({ startAt }) => getWeekdayIndex(getInstantDate(startAt)));
   return {
-    byDayPart: DAY_PARTS.map(({ name, startTime, endTime }) => ({
-      dayPart: name,
-      onsetCount: times.filter((time) => time >= startTime && time < endTime).length,
+    byDayPart: DAY_PARTS.map((dayPart) => ({
+      ...dayPart,
+      onsetCount: times.filter((time) => time >= dayPart.startTime && time < dayPart.endTime)
+        .length,
     })),
     byWeekday: Array.from(
       { length: DAYS_PER_WEEK },

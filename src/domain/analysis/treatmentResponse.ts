@@ -9,8 +9,8 @@ import { countDatesInRange } from './frequency';
 import { countRangeDays, selectLastTrackedDays } from './trackedRanges';
 
 export const MIN_RESPONSE_DAY_COUNT = 28;
+export const RATE_DAY_COUNT = 28;
 
-const RATE_DAY_COUNT = 28;
 const WINDOW_DAY_COUNT = 84;
 /** An injection that is late by up to this many days does not interrupt its treatment. */
 const INJECTION_GRACE_DAYS = 14;

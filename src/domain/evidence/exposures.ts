@@ -1,5 +1,5 @@
 import { MALE_CYCLE_PHASES } from '../../types/context';
-import type { FactorField, FactorSeries } from '../analysis/factors';
+import { type FactorField, type FactorSeries, HRV_FIELDS } from '../analysis/factors';
 import type { QuintileSide } from '../statistics/quintile';
 
 const PRESSURE_CHANGE_THRESHOLD_HPA = 6;
@@ -49,7 +49,7 @@ const CONTEXT_EXPOSURES = [
   ['longSleep', 'sleep', PREVIOUS_DAY, 'highest', 'sleepMin'],
   ['lowSleepEfficiency', 'sleep', PREVIOUS_DAY, 'lowest', 'sleepEfficiency'],
   ['irregularWakeTime', 'sleep', PREVIOUS_DAY, 'highest', 'wakeTimeSdMin'],
-  ['lowHrv', 'physiology', PREVIOUS_DAY, 'lowest', 'hrvSdnnMs', 'hrvRmssdMs'],
+  ['lowHrv', 'physiology', PREVIOUS_DAY, 'lowest', ...HRV_FIELDS],
   ['highRestingHr', 'physiology', PREVIOUS_DAY, 'highest', 'restingHr'],
   ['highWristTemp', 'physiology', PREVIOUS_DAY, 'highest', 'wristTempDeltaC'],
   ['highActivity', 'activity', PREVIOUS_DAY, 'highest', 'activeKcal24h'],
@@ -76,6 +76,11 @@ export interface ExposureRule extends Exposure {
   condition: ExposureCondition;
   /** Each source has its own quintile, so SDNN and RMSSD values are never compared. */
   sources: FactorSeries[];
+}
+
+/** Returns whether the exposure may have come after an onset of the same day. */
+export function isEventOrderUnknown({ category, kind }: Exposure): boolean {
+  return category === 'weather' || kind === 'habitSameDay';
 }
 
 function listContextRules(factorSeries: FactorSeries[]): ExposureRule[] {

@@ -1,16 +1,71 @@
 export const analyses = {
   period: 'Period',
+  periodSection: 'Figures for the period',
   showChart: 'Chart',
   showTable: 'Table',
+  showMore: 'Show {{count}} more',
+  showLess: 'Show fewer',
+  createReport: 'Create a report',
+  kpis: {
+    attacks: 'Attacks',
+    attackDays: 'Attack days',
+    headacheDays: 'Headache days',
+    attackFreeDays: 'Attack-free days',
+    medianDuration: 'Median duration',
+    meanIntensity: 'Mean intensity',
+    acuteMedicationDays: 'Acute medication days',
+    mohDays: 'MOH days',
+    triptanEfficacy_zero: 'Triptan efficacy',
+    triptanEfficacy_one: 'Triptan efficacy: good or pain-free, out of {{count}} rated attack',
+    triptanEfficacy_other: 'Triptan efficacy: good or pain-free, out of {{count}} rated attacks',
+    trackedDays_one: '{{count}} tracked day.',
+    trackedDays_other: '{{count}} tracked days.',
+    mohDefinition:
+      'MOH (medication-overuse headache) days are your triptan days, plus the days of any other painkiller that reached its monthly limit.',
+  },
+  months: {
+    title: 'Month by month',
+    month: 'Month',
+    partial: 'Partial month',
+    attackDayCount_one: '{{count}} attack day',
+    attackDayCount_other: '{{count}} attack days',
+  },
+  heatmap: {
+    title: 'Where it hurts',
+    zone: 'Location',
+    empty: 'No pain location in this period. Mark where it hurts on an attack to see it here.',
+  },
+  onsets: {
+    timeOfDay: { title: 'Time of onset', header: 'Time of day' },
+    weekday: { title: 'Day of onset', header: 'Day' },
+    dayParts: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+    dayPartFrom: '{{name}}, from {{time}}',
+  },
   correlations: {
+    title: 'Correlations',
+    trigger: 'Possible trigger',
     notable: 'Notable',
     sampleWarning: 'May be chance, or an effect of the attack',
+    progress: '{{count}} of {{minCount}} days with weather, health or habit data',
+    explanation:
+      'r runs from −1 to 1: above 0, the value is higher on attack days. It is notable from 0.3 either way. n is the number of days compared, and a row needs 30. A correlation does not show what brings on an attack.',
     nullReasons: {
       insufficientData: 'Not enough data',
-      onlyYesAnswers: 'Only Yes answers so far: it needs your No days too',
+      onlyYesAnswers: 'Only Yes answers so far: your No days are needed too',
       constantFactor: 'The same value every day',
       noAttackDay: 'No attack on these days',
       onlyAttackDays: 'An attack on each of these days',
     },
+  },
+  response: {
+    title: 'Treatment response',
+    rate: 'Attack days per 28 days',
+    startedOn: 'Started on {{date}}',
+    before: 'Before ({{count}} days)',
+    onTreatment: 'On treatment (last {{count}} days)',
+    insufficientData:
+      'Needs {{minCount}} tracked days on each side. You have {{before}} before it and {{onTreatment}} on it.',
+    explanation:
+      'Attacks also vary by themselves, so a change may have other reasons. Go over it with your doctor.',
   },
 };

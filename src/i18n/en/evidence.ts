@@ -9,6 +9,54 @@ export const evidence = {
     insufficientData: 'Needs more days',
   },
   unknownOrder: 'The order of events within the day is unknown.',
+  possibleNote: 'This may still be chance.',
+  datesAnalysed: 'Dates analysed: {{range}}.',
+  factor: 'Factor',
+  exposedDays: 'These days',
+  otherDays: 'Other days',
+  factorCount_one: '{{count}} factor',
+  factorCount_other: '{{count}} factors',
+  noLinkHint:
+    'The share of days on which an attack began. Any rise is small enough to be chance, but a link may still appear with more days.',
+  withoutData: 'No data yet: {{labels}}',
+  noFinding: {
+    title: 'Nothing stands out so far',
+    message: 'A real link often takes 6 to 12 months of tracking to show. Keep going.',
+  },
+  untested: {
+    title: 'Your triggers take time to show',
+    message:
+      'Accalmie compares your days once it has 30 with weather, sleep or habits, and 5 attacks.',
+  },
+  requirements: {
+    days: '{{count}} of {{minCount}} days to compare',
+    onsets: '{{count}} of {{minCount}} attacks to compare',
+    exposedDays: '{{count}} of {{minCount}} days with the factor',
+    unexposedDays: '{{count}} of {{minCount}} days without the factor',
+  },
+  method: {
+    title: 'How links are found',
+    onsets: {
+      label: 'Only the start of an attack counts',
+      description:
+        'An attack changes your sleep, activity and heart rate. So these are read from the day before, and days that follow an attack day are left out.',
+    },
+    strata: {
+      label: 'Nearby days are compared',
+      description:
+        'Up to two years are used, whatever period you select, in blocks of 8 weeks. A season or a new treatment is then unlikely to pass for a trigger.',
+    },
+    chance: {
+      label: 'Chance is allowed for',
+      description:
+        'Among many factors, some line up with attacks by luck. “Linked” means that luck is an unlikely explanation. “Possible” means that it is too early to tell.',
+    },
+    association: {
+      label: 'A link is not proof',
+      description:
+        'A craving or a poor night can be an early sign of the attack itself. Talk to your doctor before making big changes.',
+    },
+  },
   exposures: {
     pressureDrop: {
       label: 'Falling pressure',

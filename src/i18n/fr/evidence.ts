@@ -9,6 +9,54 @@ export const evidence = {
     insufficientData: 'Il faut plus de jours',
   },
   unknownOrder: 'L’ordre des événements dans la journée est inconnu.',
+  possibleNote: 'Il peut encore s’agir d’un hasard.',
+  datesAnalysed: 'Dates analysées\u00a0: {{range}}.',
+  factor: 'Facteur',
+  exposedDays: 'Ces jours-là',
+  otherDays: 'Autres jours',
+  factorCount_one: '{{count}} facteur',
+  factorCount_other: '{{count}} facteurs',
+  noLinkHint:
+    'Part des jours où une crise a débuté. Les hausses sont assez faibles pour tenir du hasard, mais un lien peut encore apparaître avec le temps.',
+  withoutData: 'Pas encore de données\u00a0: {{labels}}',
+  noFinding: {
+    title: 'Rien ne ressort pour l’instant',
+    message: 'Un vrai lien met souvent 6 à 12 mois de suivi à apparaître. Continuez.',
+  },
+  untested: {
+    title: 'Repérer vos déclencheurs prend du temps',
+    message:
+      'Accalmie compare vos journées à partir de 30 jours de météo, de sommeil ou d’habitudes, et de 5 crises.',
+  },
+  requirements: {
+    days: 'Jours à comparer\u00a0: {{count}} sur {{minCount}}',
+    onsets: 'Crises à comparer\u00a0: {{count}} sur {{minCount}}',
+    exposedDays: 'Jours avec le facteur\u00a0: {{count}} sur {{minCount}}',
+    unexposedDays: 'Jours sans le facteur\u00a0: {{count}} sur {{minCount}}',
+  },
+  method: {
+    title: 'Comment les liens sont repérés',
+    onsets: {
+      label: 'Seul le début d’une crise compte',
+      description:
+        'Une crise modifie le sommeil, l’activité et le rythme cardiaque. Ils sont donc lus la veille, et les lendemains d’un jour de crise sont écartés.',
+    },
+    strata: {
+      label: 'Des jours proches sont comparés',
+      description:
+        'Jusqu’à deux ans sont utilisés, quelle que soit la période choisie, par blocs de 8 semaines. Une saison ou un nouveau traitement risque ainsi peu de passer pour un déclencheur.',
+    },
+    chance: {
+      label: 'Le hasard est pris en compte',
+      description:
+        'Parmi de nombreux facteurs, certains coïncident par hasard avec les crises. «\u00a0Associé\u00a0» signifie que le hasard est une explication peu probable, «\u00a0possible\u00a0» qu’il est trop tôt pour conclure.',
+    },
+    association: {
+      label: 'Un lien n’est pas une preuve',
+      description:
+        'Une fringale ou une mauvaise nuit peut être un signe annonciateur de la crise. Parlez-en à votre médecin avant tout grand changement.',
+    },
+  },
   exposures: {
     pressureDrop: {
       label: 'Baisse de pression',

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../common/AppText';
+
+interface FootnoteProps {
+  children: ReactNode;
+}
+
+export function Footnote({ children }: FootnoteProps): ReactNode {
+  return (
+    <AppText variant="caption" color="mutedText">
+      {children}
+    </AppText>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Analysis } from '../../../domain/analysis/analysisTypes';
+import { addDays } from '../../../domain/dates';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { capitalizeText } from '../../../i18n/formatter';
+import { CountBarChart } from '../../charts/CountBarChart';
+import { AttackCountCard } from './AttackCountCard';
+
+/** Any Monday gives the weekday names. */
+const REFERENCE_MONDAY = '2024-01-01';
+
+export function OnsetCards({ onsets }: Pick<Analysis, 'onsets'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeOfDay } = useFormatter();
+
+  const dayParts = onsets.byDayPart.map(({ name, startTime, onsetCount }) => {
+    const shortLabel = t(`analyses.onsets.dayParts.${name}`);
+    const label = t('analyses.onsets.dayPartFrom', {
+      name: shortLabel,
+      time: formatTimeOfDay(startTime),
+    });
+    return { label, shortLabel, count: onsetCount };
+  });
+
+  const weekdays = onsets.byWeekday.map((count, weekdayIndex) => {
+    const date = addDays(REFERENCE_MONDAY, weekdayIndex);
+    const label = capitalizeText(formatDate(date, 'weekday'));
+    return { label, shortLabel: formatDate(date, 'weekdayShort'), count };
+  });
+
+  const charts = [
+    { name: 'timeOfDay', categories: dayParts },
+    { name: 'weekday', categories: weekdays },
+  ] as const;
+
+  return charts.map(({ name, categories }) => (
+    <AttackCountCard
+      key={name}
+      title={t(`analyses.onsets.${name}.title`)}
+      categoryHeader={t(`analyses.onsets.${name}.header`)}
+      categories={categories}
+    >
+      <CountBarChart
+        labels={categories.map(({ shortLabel }) => shortLabel)}
+        series={[{ color: 'accent', counts: categories.map(({ count }) => count) }]}
+      />
+    </AttackCountCard>
+  ));
+}

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { type ColorName, FONT_FAMILIES, SPACING, TEXT_STYLES } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+
+const CHART_HEIGHT = 170;
+/** Leaves room for the value above the tallest bar. */
+const Y_DOMAIN_RATIO = 1.18;
+
+interface CountBarChartProps {
+  /** One distinct label per group of bars. */
+  labels: string[];
+  /** Each series has one count per label. */
+  series: { color: ColorName; counts: number[] }[];
+}
+
+export function CountBarChart({ labels, series }: CountBarChartProps): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const maxCount = Math.max(1, ...series.flatMap(({ counts }) => counts));
+  const data = labels.map((label, index): Record<string, unknown> => ({
+    label,
+    ...Object.fromEntries(series.map(({ color, counts }) => [color, counts[index]])),
+  }));
+
+  return (
+    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {width > 0 && (
+        <BarChart
+          data={data}
+          xKey="label"
+          series={series.map(({ color }) => ({ yKey: color, color: colors[color] }))}
+          width={width}
+          height={CHART_HEIGHT}
+          yDomain={[0, maxCount * Y_DOMAIN_RATIO]}
+          barRadius={4}
+          barWidthRatio={series.length > 1 ? 0.9 : 0.7}
+          labelStrategy="show"
+          legend={false}
+          showValuesOnTopOfBars
+          showHorizontalGridLines={false}
+          showYAxisLabels={false}
+          theme={{
+            background: 'transparent',
+            plotBackground: 'transparent',
+            text: colors.text,
+            mutedText: colors.mutedText,
+            typography: {
+              fontFamily: FONT_FAMILIES.regular,
+              axisLabelSize: TEXT_STYLES.caption.fontSize,
+            },
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The library pads the plot, also for the hidden axis labels, so the chart extends into the card's padding.
+  chart: { height: CHART_HEIGHT, margin: -SPACING.md, marginLeft: -SPACING.xxl },
+});
