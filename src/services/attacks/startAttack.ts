@@ -1,67 +1,86 @@
 import {
   findAttack,
+  findLatestAttack,
   findOpenAttack,
-  listAttacksOverlapping,
   insertAttack,
+  listAttacksOverlapping,
   updateAttack,
 } from '../../data/attackRepository';
+import { claimStartRequest } from '../../data/handledStartRequests';
 import { upsertStartRequest } from '../../data/startRequestRepository';
-import {
-  createRequestedAttack,
-  isInsideClosedAttack,
-  isStartRequestAmbiguous,
-} from '../../domain/attacks/startRequests';
+import { resolveStartRequest } from '../../domain/attacks/startRequests';
 import { addDays } from '../../domain/dates';
-import { getElapsedMs, getInstantDate, getNow } from '../../domain/instants';
+import { getInstantDate, getNow } from '../../domain/instants';
 import type { Attack, StartRequest } from '../../types/attack';
 import type { SqlConnection } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { Instant } from '../../types/primitives';
 
-/** A tap in the app gives only `source`. A queued tap has its own `id` and `requestedAt`. */
-type StartOptions = Pick<StartRequest, 'source'> & Partial<StartRequest>;
+/** A tap in the app. A queued tap has its own `id` and `requestedAt`. */
+type DirectRequest = Pick<StartRequest, 'source'>;
 
-async function findClosedAttackAt(
-  connection: SqlConnection,
-  instant: Instant,
-): Promise<Attack | null> {
+function listAttacksAround(connection: SqlConnection, instant: Instant): Promise<Attack[]> {
   // The margin covers an attack that was logged at another UTC offset.
   const date = getInstantDate(instant);
   const range = { startDate: addDays(date, -2), endDate: addDays(date, 2) };
-  const attacks = await listAttacksOverlapping(connection, range);
-  return attacks.find((attack) => isInsideClosedAttack(instant, attack)) ?? null;
+  return listAttacksOverlapping(connection, range);
 }
 
-/** Returns the attack that the request belongs to, and creates it if there is none. */
-export function startAttack(
-  { database, clock, random }: Dependencies,
-  options: StartOptions,
+async function applyStartRequest(
+  connection: SqlConnection,
+  request: StartRequest,
+  candidates: (Attack | null)[],
 ): Promise<Attack> {
-  const { source, id = random.createId(), requestedAt = getNow(clock) } = options;
-  const request = { id, requestedAt, source };
-  const isQueuedRequest = options.requestedAt !== undefined;
-
-  return database.runTransaction(async (connection) => {
-    if (isQueuedRequest) {
-      const storedAttack =
-        (await findAttack(connection, id)) ?? (await findClosedAttackAt(connection, requestedAt));
-      if (storedAttack) {
-        return storedAttack;
-      }
-    }
-
-    const openAttack = await findOpenAttack(connection);
-    if (openAttack === null) {
-      const attack = createRequestedAttack(request);
+  const attacks = candidates.filter((candidate) => candidate !== null);
+  const { action, attack } = resolveStartRequest(request, attacks);
+  switch (action) {
+    case 'create':
       await insertAttack(connection, attack);
       return attack;
-    }
-    if (isStartRequestAmbiguous(request, openAttack)) {
+    case 'merge':
+      return attack;
+    case 'moveStart':
+      return updateAttack(connection, attack.id, {
+        startAt: request.requestedAt,
+        source: request.source,
+      });
+    case 'askUser':
       await upsertStartRequest(connection, request);
-    } else if (isQueuedRequest && getElapsedMs(openAttack.startAt, requestedAt) < 0) {
-      // The first tap of this attack arrived after a later one.
-      return updateAttack(connection, openAttack.id, { startAt: requestedAt, source });
+      return attack;
+  }
+}
+
+/**
+ * Returns the attack that the request belongs to, and creates it if there is none. A queued request
+ * takes effect once: a repeated one returns null.
+ */
+export function startAttack(
+  dependencies: Dependencies,
+  options: StartRequest,
+): Promise<Attack | null>;
+export function startAttack(dependencies: Dependencies, options: DirectRequest): Promise<Attack>;
+export function startAttack(
+  { database, clock, random }: Dependencies,
+  options: DirectRequest & Partial<StartRequest>,
+): Promise<Attack | null> {
+  const now = getNow(clock);
+  const { source, id = random.createId(), requestedAt = now } = options;
+  const request = { id, requestedAt, source };
+
+  return database.runTransaction(async (connection) => {
+    const openAttack = await findOpenAttack(connection);
+    if (options.requestedAt === undefined) {
+      return applyStartRequest(connection, request, [openAttack]);
     }
-    return openAttack;
+    const isClaimed = await claimStartRequest(connection, request, now);
+    // A restored journal can hold the attack of a request that another phone handled.
+    if (!isClaimed || (await findAttack(connection, id)) !== null) {
+      return null;
+    }
+    return applyStartRequest(connection, request, [
+      openAttack,
+      await findLatestAttack(connection),
+      ...(await listAttacksAround(connection, requestedAt)),
+    ]);
   });
 }

@@ -50,6 +50,23 @@ describe('startAttack', () => {
     expect((await readStoredJournal(dependencies)).attacks).toEqual([attack]);
   });
 
+  it('logs a request from weeks before the latest attack as closed, with an unknown end', async () => {
+    const dependencies = await createTestDependencies({
+      attacks: [buildAttack({ startAt: '2026-06-25T08:00:00+02:00' })],
+    });
+
+    const attack = await startAttack(dependencies, {
+      source: 'watch',
+      requestedAt: '2026-06-01T09:00:00+02:00',
+    });
+
+    expect(attack).toMatchObject({
+      startAt: '2026-06-01T09:00:00+02:00',
+      status: 'closed',
+      endAt: null,
+    });
+  });
+
   it('moves the start of the open attack to an earlier tap that arrives late', async () => {
     const dependencies = await createTestDependencies({
       attacks: [buildAttack({ startAt: '2026-06-30T14:30:00+02:00', status: 'open' })],
