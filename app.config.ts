@@ -17,15 +17,6 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'READ_SLEEP',
 ].map((name) => `android.permission.health.${name}`);
 
-/** Declared by Expo's template or by a library, for features that the app does not use. */
-const BLOCKED_PERMISSIONS = [
-  'ACCESS_FINE_LOCATION',
-  'READ_EXTERNAL_STORAGE',
-  'READ_MEDIA_IMAGES',
-  'SYSTEM_ALERT_WINDOW',
-  'WRITE_EXTERNAL_STORAGE',
-].map((name) => `android.permission.${name}`);
-
 function readBaseUrl(variableName: string, value: string | undefined): string | undefined {
   if (value && !(value.startsWith('https://') && URL.canParse(value))) {
     throw new Error(`${variableName} must be an https:// URL, got "${value}"`);
@@ -35,7 +26,7 @@ function readBaseUrl(variableName: string, value: string | undefined): string | 
 
 function readWeatherSettings(): Record<string, string | undefined> {
   const weatherBaseUrl = readBaseUrl('WEATHER_BASE_URL', process.env.WEATHER_BASE_URL);
-  if (weatherBaseUrl === undefined && process.env.APP_ENV === 'production') {
+  if (weatherBaseUrl === undefined && process.env.EAS_BUILD_PROFILE === 'production') {
     throw new Error('WEATHER_BASE_URL must be set for a production build; see docs/building.md');
   }
   return {
@@ -56,13 +47,18 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     backgroundColor: BACKGROUND_COLOR,
+    primaryColor: ACCENT_COLOR,
     icon: './assets/icons/icon.png',
     locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
     ios: {
       bundleIdentifier: BUNDLE_ID,
       appleTeamId: process.env.APPLE_TEAM_ID,
+      // The widget and watch targets copy this value, and it must equal the app's.
+      buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
       entitlements: { 'com.apple.security.application-groups': [`group.${BUNDLE_ID}`] },
-      infoPlist: { ...english.ios },
+      // App Store Connect requires a purpose string for each API that a library links, even an
+      // unused one. The app never requests motion data or write access to Health.
+      infoPlist: { ...english.ios, NSLocationDefaultAccuracyReduced: true },
     },
     android: {
       package: BUNDLE_ID,
@@ -73,10 +69,16 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: BACKGROUND_COLOR,
       },
       permissions: HEALTH_CONNECT_PERMISSIONS,
-      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     extra: { ...readWeatherSettings(), eas: { projectId: process.env.EAS_PROJECT_ID } },
     plugins: [
+      // Mods run in reverse order, so these see the output of the libraries' plugins.
+      './plugins/add-launcher-shortcut',
+      './plugins/block-unused-permissions',
+      './plugins/exclude-android-backup',
+      './plugins/link-shared-sources',
+      './plugins/remove-push-entitlement',
+      '@bacons/apple-targets',
       ['@kingstinct/react-native-healthkit', { background: false }],
       '@react-native-community/datetimepicker',
       'expo-background-task',
@@ -88,7 +90,6 @@ export default function createConfig(): ExpoConfig {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
         },
       ],
       ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: ACCENT_COLOR }],

@@ -1,5 +1,4 @@
 import createConfig from '../../app.config';
-import easConfig from '../../eas.json';
 
 function createExtra(variables) {
   jest.replaceProperty(process, 'env', variables);
@@ -33,7 +32,7 @@ it('accepts a missing weather URL outside production', () => {
 });
 
 it.each([undefined, ''])('fails a production build whose weather URL is %p', (url) => {
-  const variables = { ...easConfig.build.production.env, WEATHER_BASE_URL: url };
+  const variables = { EAS_BUILD_PROFILE: 'production', WEATHER_BASE_URL: url };
 
   expect(() => createExtra(variables)).toThrow(
     'WEATHER_BASE_URL must be set for a production build',
