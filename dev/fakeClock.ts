@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '../src/domain/instants';
+import { createOffsetLookup, getEngineOffsetMin } from '../src/domain/timeZones';
 import type { Clock } from '../src/types/device';
 import type { Instant } from '../src/types/primitives';
 
@@ -15,25 +15,14 @@ interface FakeClockOptions {
   timeZone?: string;
 }
 
-/** The sv-SE locale formats as `2026-03-01 08:30:00`, which is nearly ISO 8601. */
-function createWallTimeFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
-}
-
 export function createFakeClock({ now, timeZone }: FakeClockOptions = {}): FakeClock {
   const getBaseTimestampMs = now === undefined ? Date.now : (): number => Date.parse(now);
-  let wallTimeFormat = timeZone === undefined ? null : createWallTimeFormat(timeZone);
+  let getOffsetMin = timeZone === undefined ? getEngineOffsetMin : createOffsetLookup(timeZone);
   let shiftMs = 0;
 
   return {
     getTimestampMs: () => getBaseTimestampMs() + shiftMs,
-    getUtcOffsetMin(timestampMs) {
-      if (wallTimeFormat === null) {
-        return -new Date(timestampMs).getTimezoneOffset();
-      }
-      const wallTimeMs = Date.parse(`${wallTimeFormat.format(timestampMs).replace(' ', 'T')}Z`);
-      return Math.round((wallTimeMs - timestampMs) / MS_PER_MINUTE);
-    },
+    getUtcOffsetMin: (timestampMs) => getOffsetMin(timestampMs),
     setNow(instant) {
       shiftMs = Date.parse(instant) - getBaseTimestampMs();
     },
@@ -41,7 +30,7 @@ export function createFakeClock({ now, timeZone }: FakeClockOptions = {}): FakeC
       shiftMs += durationMs;
     },
     setTimeZone(newTimeZone) {
-      wallTimeFormat = createWallTimeFormat(newTimeZone);
+      getOffsetMin = createOffsetLookup(newTimeZone);
     },
   };
 }

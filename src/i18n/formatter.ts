@@ -55,8 +55,12 @@ export function createFormatter(language: Language, uses24HourClock: boolean): F
   const numberFormats: Record<number, Intl.NumberFormat> = {};
 
   const formatter: Formatter = {
-    formatDate: (date, style = 'medium') =>
-      format(parseISO(date), DATE_PATTERNS[style], { locale }),
+    formatDate(date, style = 'medium') {
+      // French has an ordinal for the first of the month only: "1er juin", "2 juin".
+      const isOrdinal = language === 'fr' && date.endsWith('-01');
+      const pattern = isOrdinal ? DATE_PATTERNS[style].replace('d', 'do') : DATE_PATTERNS[style];
+      return format(parseISO(date), pattern, { locale });
+    },
     formatDateRange: ({ startDate, endDate }) =>
       t('format.dateRange', {
         startDate: formatter.formatDate(startDate),

@@ -14,7 +14,7 @@ describe('formatter', () => {
   });
 
   it('shows an instant at its own offset', () => {
-    expect(french.formatDateTime('2026-07-01T01:00:00-04:00')).toBe('1 juil. 2026 à 01:00');
+    expect(french.formatDateTime('2026-07-01T01:00:00-04:00')).toBe('1er juil. 2026 à 01:00');
   });
 
   it('follows a 12-hour phone in English', () => {

@@ -14,7 +14,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
       ...toPickerDates(props),
       mode,
       is24Hour: uses24HourClock,
-      onValueChange: (_event, date) => onChange(fromPickerDate(date, mode)),
+      onValueChange: (_event, date) => onChange(fromPickerDate(date, props)),
       onDismiss,
       onError: onDismiss,
     }),

@@ -24,7 +24,7 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
       locale={getPickerLocale(props)}
       themeVariant={colorScheme}
       accentColor={PALETTES[colorScheme].accentText}
-      onValueChange={(_event, date) => onChange(fromPickerDate(date, mode))}
+      onValueChange={(_event, date) => onChange(fromPickerDate(date, props))}
       style={styles.picker}
     />
   );

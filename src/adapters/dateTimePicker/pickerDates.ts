@@ -1,24 +1,31 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+// The picker runs in UTC, where every wall time exists exactly once and where it cannot disagree
+// with the time zone that Hermes has cached.
+import { getEarlierDate } from '../../domain/dates';
+import { getInstantDate, getInstantTime } from '../../domain/instants';
 import type { DateTimePickerProps } from '../../types/nativeComponents';
 
-/** No time zone changed its offset on this date, so every time of day exists on it. */
-const TIME_REFERENCE_DATE = '2024-01-15';
-
-/** Converts the wall-clock strings of `props` to the local `Date` objects that the picker takes. */
-export function toPickerDates({ mode, value, maximumDate }: DateTimePickerProps): {
+interface PickerDates {
+  timeZoneName: 'UTC';
   value: Date;
   maximumDate?: Date;
-} {
-  if (mode === 'time') {
-    return { value: parseISO(`${TIME_REFERENCE_DATE}T${value}`) };
-  }
+}
+
+export function toPickerDates({ mode, value, maximumDate }: DateTimePickerProps): PickerDates {
   return {
-    value: parseISO(`${value}T12:00`),
-    maximumDate: maximumDate === undefined ? undefined : parseISO(`${maximumDate}T23:59`),
+    timeZoneName: 'UTC',
+    value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
+    maximumDate: maximumDate === undefined ? undefined : new Date(`${maximumDate}T23:59:59Z`),
   };
 }
 
-export function fromPickerDate(date: Date, mode: DateTimePickerProps['mode']): string {
-  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+export function fromPickerDate(
+  pickerDate: Date,
+  { mode, maximumDate }: DateTimePickerProps,
+): string {
+  const instant = pickerDate.toISOString();
+  if (mode === 'time') {
+    return getInstantTime(instant);
+  }
+  // Android's calendar reads the maximum in the device's zone, so it can offer one more day.
+  return getEarlierDate(getInstantDate(instant), maximumDate ?? getInstantDate(instant));
 }
