@@ -11,3 +11,11 @@ export const periodStartTable = defineTable({
 export function listPeriodStarts(connection: SqlConnection): Promise<PeriodStart[]> {
   return periodStartTable.selectAll(connection, 'ORDER BY date');
 }
+
+export async function replacePeriodStarts(
+  connection: SqlConnection,
+  periodStarts: PeriodStart[],
+): Promise<void> {
+  await connection.runStatement('DELETE FROM periodStarts');
+  await periodStartTable.insertRows(connection, periodStarts);
+}
