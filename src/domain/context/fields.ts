@@ -1,8 +1,8 @@
-import type { ContextField, ContextValues } from '../../types/context';
+import type { ContextField, ContextSnapshot, ContextValues } from '../../types/context';
 import type { HealthStore } from '../../types/health';
 import type { CycleMode } from '../../types/settings';
 
-export const CONTEXT_SOURCES = ['weather', 'health', 'cycle'] as const;
+const CONTEXT_SOURCES = ['weather', 'health', 'cycle'] as const;
 
 export type ContextSource = (typeof CONTEXT_SOURCES)[number];
 
@@ -46,6 +46,21 @@ const ALL_FIELDS = Object.values(SOURCE_FIELDS).flat();
 export interface FieldScope {
   healthStore: HealthStore;
   cycleMode: CycleMode;
+}
+
+export interface SourceFields {
+  source: ContextSource;
+  presentFields: ContextField[];
+  missingFields: ContextField[];
+}
+
+/** Groups the fields of `snapshot` by source, without the sources that do not apply to it. */
+export function listSourceFields(snapshot: ContextSnapshot): SourceFields[] {
+  return CONTEXT_SOURCES.map((source) => ({
+    source,
+    presentFields: SOURCE_FIELDS[source].filter((field) => snapshot[field] !== null),
+    missingFields: SOURCE_FIELDS[source].filter((field) => snapshot.missing.includes(field)),
+  })).filter(({ presentFields, missingFields }) => presentFields.length + missingFields.length > 0);
 }
 
 /** Returns the null fields of `values`, except those that cannot have a value in `scope`. */

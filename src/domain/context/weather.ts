@@ -1,7 +1,14 @@
 import type { ContextValues } from '../../types/context';
-import type { AirQualitySample, WeatherSample } from '../../types/weather';
+import type { AirQualitySample, WeatherOutcome, WeatherSample } from '../../types/weather';
 import { MS_PER_HOUR } from '../instants';
 import { roundMeasurement, roundNumber } from './rounding';
+
+/** A missing permission is the user's choice, and not a failure. */
+export function isWeatherFailure(
+  outcome: WeatherOutcome | null,
+): outcome is 'noLocation' | 'unreachable' {
+  return outcome === 'noLocation' || outcome === 'unreachable';
+}
 
 /** Returns the whole hour nearest to `timestampMs`, counted from the Unix epoch. */
 export function toHourNumber(timestampMs: number): number {
