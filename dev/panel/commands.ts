@@ -55,15 +55,18 @@ export function listCommandGroups(environment: DevEnvironment): CommandGroup[] {
     },
     {
       title: 'Send a start request',
-      commands: START_SOURCES.map((source) => ({
-        label: source,
-        runCommand: () =>
-          surfaces.sendStartRequest({
-            id: dependencies.random.createId(),
-            requestedAt: getNow(clock),
-            source,
-          }),
-      })),
+      commands: [
+        ...START_SOURCES.map((source) => ({
+          label: source,
+          runCommand: () =>
+            surfaces.sendStartRequest({
+              id: dependencies.random.createId(),
+              requestedAt: getNow(clock),
+              source,
+            }),
+        })),
+        { label: 'outside link', runCommand: surfaces.openStartLink },
+      ],
     },
     {
       title: 'Tap a reminder',

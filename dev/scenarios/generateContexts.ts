@@ -1,3 +1,4 @@
+import { roundNumber } from '../../src/domain/context/rounding';
 import type { CycleLookup } from '../../src/domain/cycle/cycleValues';
 import { addDays, toDayNumber } from '../../src/domain/dates';
 import { resolveLocalTime } from '../../src/domain/instants';
@@ -7,11 +8,13 @@ import type { GeneratorContext } from './generatorContext';
 const MEAN_PRESSURE_HPA = 1015;
 
 function roundToTenth(value: number): number {
-  // Adding 0 turns -0 into 0, which is what JSON and SQLite would return.
-  return Math.round(value * 10) / 10 + 0;
+  return roundNumber(value, 1);
 }
 
-export function generatePeriodStarts({ random, range }: GeneratorContext): PeriodStart[] {
+export function generatePeriodStarts({
+  random,
+  range,
+}: Pick<GeneratorContext, 'random' | 'range'>): PeriodStart[] {
   const periodStarts: PeriodStart[] = [];
   let date = addDays(range.startDate, -random.drawInteger(1, 20));
   while (date < range.endDate) {

@@ -1,7 +1,7 @@
 // Calendar arithmetic runs on UTC day numbers, so no result depends on the device's time zone.
 import type { CalendarDate, CalendarMonth, DateRange } from '../types/primitives';
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: CalendarDate): number {

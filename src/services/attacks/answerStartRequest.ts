@@ -1,4 +1,9 @@
-import { findOpenAttack, insertAttack, updateAttack } from '../../data/attackRepository';
+import {
+  findLatestAttack,
+  findOpenAttack,
+  insertAttack,
+  updateAttack,
+} from '../../data/attackRepository';
 import { listAttackIntakes, upsertIntakes } from '../../data/intakeRepository';
 import { deleteStartRequest, listStartRequests } from '../../data/startRequestRepository';
 import {
@@ -19,10 +24,11 @@ export async function deleteSettledStartRequests(
   attack: Attack,
 ): Promise<void> {
   for (const request of await listStartRequests(connection)) {
-    if (
-      !isStartRequestAmbiguous(request, attack) ||
-      isInsideClosedAttack(request.requestedAt, attack)
-    ) {
+    const isSettled =
+      attack.endAt === null
+        ? !isStartRequestAmbiguous(request, attack)
+        : isInsideClosedAttack(request.requestedAt, attack);
+    if (isSettled) {
       await deleteStartRequest(connection, request.id);
     }
   }
@@ -63,6 +69,10 @@ export function confirmNewAttack(
     let newAttack = createRequestedAttack(request);
 
     if (openAttack === null) {
+      const latestAttack = await findLatestAttack(connection);
+      if (latestAttack && getElapsedMs(latestAttack.startAt, newAttack.startAt) < 0) {
+        newAttack = { ...newAttack, status: 'closed' };
+      }
       await insertAttack(connection, newAttack);
     } else if (getElapsedMs(openAttack.startAt, newAttack.startAt) < 0) {
       newAttack = { ...newAttack, ...closedFields };

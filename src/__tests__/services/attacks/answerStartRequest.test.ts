@@ -62,6 +62,21 @@ describe('answering "Same attack, or a new one?"', () => {
     ]);
   });
 
+  it('stores a request that precedes a closed attack as closed, with an unknown end', async () => {
+    const laterAttack = buildAttack({ startAt: '2026-06-30T14:00:00+02:00' });
+    const dependencies = await createTestDependencies({
+      attacks: [laterAttack],
+      startRequests: [request],
+    });
+
+    await confirmNewAttack(dependencies, request, null);
+
+    expect((await readStoredJournal(dependencies)).attacks[1]).toMatchObject({
+      status: 'closed',
+      endAt: null,
+    });
+  });
+
   it('settles a repeated tap with the same answer', async () => {
     const repeatedRequest = {
       ...request,
