@@ -71,11 +71,14 @@ export function getToday(clock: Clock): CalendarDate {
  */
 export function resolveLocalTime(clock: Clock, date: CalendarDate, time: TimeOfDay): Instant {
   const wallTimeMs = Date.parse(`${date}T${time}:00Z`);
-  const applyOffsetAt = (timestampMs: number): Instant =>
-    toLocalInstant(clock, wallTimeMs - clock.getUtcOffsetMin(timestampMs) * MS_PER_MINUTE);
+  const earlierOffsetMin = clock.getUtcOffsetMin(wallTimeMs - 24 * MS_PER_HOUR);
+  const laterOffsetMin = clock.getUtcOffsetMin(wallTimeMs + 24 * MS_PER_HOUR);
+  if (earlierOffsetMin === laterOffsetMin) {
+    return `${date}T${time}:00${formatUtcOffset(earlierOffsetMin)}`;
+  }
 
-  const withEarlierOffset = applyOffsetAt(wallTimeMs - 24 * MS_PER_HOUR);
-  const withLaterOffset = applyOffsetAt(wallTimeMs + 24 * MS_PER_HOUR);
+  const withEarlierOffset = toLocalInstant(clock, wallTimeMs - earlierOffsetMin * MS_PER_MINUTE);
+  const withLaterOffset = toLocalInstant(clock, wallTimeMs - laterOffsetMin * MS_PER_MINUTE);
   const candidates = [withEarlierOffset, withLaterOffset];
   return candidates.find((instant) => getInstantTime(instant) === time) ?? withEarlierOffset;
 }
