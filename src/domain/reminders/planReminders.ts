@@ -15,28 +15,32 @@ const MAX_REMINDER_COUNT = 60;
 const DOSE_REMINDER_DAY_COUNT = 30;
 export const INJECTION_REMINDER_TIME = '09:00';
 
+type MessageKey = 'attack' | 'injectionTomorrow' | 'injectionToday' | 'preventiveDose';
+type Messages = Record<MessageKey, Pick<Reminder, 'title' | 'body'>>;
+
 interface ReminderSources {
   today: CalendarDate;
+  messages: Messages;
   openAttack: Attack | null;
   injectedTreatments: InjectedTreatment[];
   schedules: PreventiveSchedule[];
   todayDoses: PreventiveDose[];
 }
 
-interface PlannedReminder extends Omit<Reminder, 'title' | 'body'> {
-  messageKey: 'attack' | 'injectionTomorrow' | 'injectionToday' | 'preventiveDose';
-}
-
-function planAttackReminder({ id, startAt }: Attack): PlannedReminder {
+function planAttackReminder({ id, startAt }: Attack, messages: Messages): Reminder {
   return {
     id: ATTACK_REMINDER_ID,
     timestampMs: toTimestampMs(startAt) + ATTACK_REMINDER_DELAY_HOURS * MS_PER_HOUR,
-    messageKey: 'attack',
+    ...messages.attack,
     target: { kind: 'attack', attackId: id },
   };
 }
 
-function planInjectionReminders(clock: Clock, dueDate: CalendarDate): PlannedReminder[] {
+function planInjectionReminders(
+  clock: Clock,
+  dueDate: CalendarDate,
+  messages: Messages,
+): Reminder[] {
   const occurrences = [
     { messageKey: 'injectionTomorrow', date: addDays(dueDate, -1) },
     { messageKey: 'injectionToday', date: dueDate },
@@ -44,7 +48,7 @@ function planInjectionReminders(clock: Clock, dueDate: CalendarDate): PlannedRem
   return occurrences.map(({ messageKey, date }) => ({
     id: `${messageKey}-${date}`,
     timestampMs: toTimestampMs(resolveLocalTime(clock, date, INJECTION_REMINDER_TIME)),
-    messageKey,
+    ...messages[messageKey],
     target: { kind: 'injection' },
   }));
 }
@@ -64,13 +68,13 @@ function listPendingDoseTimes(
   return [...new Set(times)].sort();
 }
 
-function planDoseReminders(clock: Clock, sources: ReminderSources): PlannedReminder[] {
+function planDoseReminders(clock: Clock, sources: ReminderSources): Reminder[] {
   const endDate = addDays(sources.today, DOSE_REMINDER_DAY_COUNT - 1);
   return listDates({ startDate: sources.today, endDate }).flatMap((date) =>
     listPendingDoseTimes(sources, date).map((time) => ({
       id: `preventiveDose-${date}T${time}`,
       timestampMs: toTimestampMs(resolveLocalTime(clock, date, time)),
-      messageKey: 'preventiveDose',
+      ...sources.messages.preventiveDose,
       target: { kind: 'preventiveDose' },
     })),
   );
@@ -80,11 +84,12 @@ function planDoseReminders(clock: Clock, sources: ReminderSources): PlannedRemin
  * Returns the reminders by priority, including those whose time has passed. No reminder names
  * a medication, so medications that are due together share one.
  */
-export function planReminders(clock: Clock, sources: ReminderSources): PlannedReminder[] {
+export function planReminders(clock: Clock, sources: ReminderSources): Reminder[] {
+  const { openAttack, messages } = sources;
   const dueDates = listDueDates(sources.injectedTreatments);
   return [
-    ...(sources.openAttack ? [planAttackReminder(sources.openAttack)] : []),
-    ...dueDates.flatMap((dueDate) => planInjectionReminders(clock, dueDate)),
+    ...(openAttack ? [planAttackReminder(openAttack, messages)] : []),
+    ...dueDates.flatMap((dueDate) => planInjectionReminders(clock, dueDate, messages)),
     ...planDoseReminders(clock, sources),
   ].slice(0, MAX_REMINDER_COUNT);
 }

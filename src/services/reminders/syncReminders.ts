@@ -6,41 +6,46 @@ import { getSettings } from '../../data/settingsRepository';
 import { getToday } from '../../domain/instants';
 import { planReminders } from '../../domain/reminders/planReminders';
 import { listInjectedTreatments } from '../../domain/treatments/injections';
-import { getTranslator } from '../../i18n';
+import { en } from '../../i18n/en';
+import { fr } from '../../i18n/fr';
 import type { Dependencies } from '../../types/dependencies';
 import type { Reminder } from '../../types/notifications';
 import { applyTimeout } from '../timeout';
 
+const MESSAGES_BY_LANGUAGE = { en: en.reminders, fr: fr.reminders };
+
 function loadExpectedReminders({ database, clock }: Dependencies): Promise<Reminder[]> {
   const today = getToday(clock);
   return database.runQuery(async (connection) => {
-    const t = getTranslator((await getSettings(connection)).language);
-    const injectedTreatments = listInjectedTreatments(
-      await listMedications(connection),
-      await listLatestInjections(connection),
-    );
-    const plannedReminders = planReminders(clock, {
+    const { language } = await getSettings(connection);
+    return planReminders(clock, {
       today,
+      messages: MESSAGES_BY_LANGUAGE[language],
       openAttack: await findOpenAttack(connection),
-      injectedTreatments,
+      injectedTreatments: listInjectedTreatments(
+        await listMedications(connection),
+        await listLatestInjections(connection),
+      ),
       schedules: await listPreventiveSchedules(connection),
       todayDoses: await listPreventiveDoses(connection, { startDate: today, endDate: today }),
     });
-    return plannedReminders.map(({ messageKey, ...reminder }) => ({
-      ...reminder,
-      title: t(`reminders.${messageKey}.title`),
-      body: t(`reminders.${messageKey}.body`),
-    }));
   });
 }
 
-function serializeReminder({ id, timestampMs, title, body, target }: Reminder): string {
-  return JSON.stringify([id, timestampMs, title, body, target]);
+function areRemindersEqual(first: Reminder, second: Reminder): boolean {
+  return (
+    first.timestampMs === second.timestampMs &&
+    first.id === second.id &&
+    first.title === second.title &&
+    first.body === second.body &&
+    JSON.stringify(first.target) === JSON.stringify(second.target)
+  );
 }
 
 function subtractReminders(reminders: Reminder[], removedReminders: Reminder[]): Reminder[] {
-  const removedKeys = new Set(removedReminders.map(serializeReminder));
-  return reminders.filter((reminder) => !removedKeys.has(serializeReminder(reminder)));
+  return reminders.filter(
+    (reminder) => !removedReminders.some((other) => areRemindersEqual(reminder, other)),
+  );
 }
 
 /**
