@@ -8,7 +8,8 @@ import { type Journal, JOURNAL_FORMAT_VERSION, journalSchema } from '../../src/t
 import type { Language } from '../../src/types/settings';
 import { generateJournal } from './generateJournal';
 
-const DEMO_SEED = 1;
+/** Chosen for a recent attack and for evidence that finds all three generated triggers. */
+const DEMO_SEED = 510;
 
 const SCENARIOS: Record<string, (clock: Clock, language: Language) => Journal> = {
   empty: (clock, language) =>
