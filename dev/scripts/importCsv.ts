@@ -9,6 +9,7 @@ import { type ImportPreview, previewImport } from '../../src/services/csvImport/
 import { saveImport } from '../../src/services/csvImport/saveImport';
 import {
   type CellFormats,
+  type CsvTable,
   DATE_ORDERS,
   DURATION_UNITS,
   MEDICATION_ANSWERS,
@@ -60,6 +61,18 @@ function describeOpenQuestion(
     : `the duration "${ambiguousDuration}" has no unit: pass --duration-unit minutes or hours`;
 }
 
+function printColumnReport({ columns, rows }: CsvTable): void {
+  columns.forEach(({ header, field }, index) => {
+    if (
+      (field === 'labelledNote' || field === 'ignored') &&
+      rows.some(({ texts }) => texts[index])
+    ) {
+      const outcome = field === 'ignored' ? 'not imported' : 'kept in notes';
+      console.error(`column ${index + 1} ${JSON.stringify(header)}: ${outcome}`);
+    }
+  });
+}
+
 function printRowReport({ attacks, skippedRows }: ImportPreview): void {
   const t = getTranslator('en');
   for (const { rowNumber, reason, content } of skippedRows) {
@@ -106,6 +119,7 @@ async function main(): Promise<void> {
   if (preview === null) {
     throw new Error(describeOpenQuestion(questions, formatAnswers));
   }
+  printColumnReport(table);
   printRowReport(preview);
   if (preview.attacks.length === 0) {
     throw new Error('no row holds an attack that can be imported');

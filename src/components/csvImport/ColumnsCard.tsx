@@ -12,6 +12,8 @@ import { HintText } from '../common/HintText';
 import { Notice } from '../common/Notice';
 import { ChoiceRow } from './ChoiceRow';
 
+const UNMATCHED_FIELDS = ['labelledNote', 'ignored'] as const;
+
 interface ColumnsCardProps {
   columns: CsvColumn[];
   rows: CsvRow[];
@@ -23,6 +25,22 @@ export function ColumnsCard({ columns, rows, onChange }: ColumnsCardProps): Reac
   const hasStart = columns.some(({ field }) => field === 'start');
   const options = COLUMN_FIELDS.map((value) => ({ value, label: t(`csvImport.fields.${value}`) }));
 
+  const items = columns.map(({ header, field }, index) => ({
+    field,
+    label: header || t('csvImport.columns.unnamed', { columnNumber: index + 1 }),
+    text: rows.find(({ texts }) => texts[index])?.texts[index],
+  }));
+
+  /** Names the columns whose values reach no field, so that a missed match is seen. */
+  const summaryLines = UNMATCHED_FIELDS.flatMap((unmatchedField) => {
+    const labels = items
+      .filter(({ field, text }) => text && field === unmatchedField)
+      .map(({ label }) => label);
+    return labels.length > 0
+      ? t(`csvImport.columns.${unmatchedField}`, { labels: labels.join(', ') })
+      : [];
+  });
+
   function setField(columnIndex: number, field: ColumnField): void {
     onChange(
       columns.map((column, index) => (index === columnIndex ? { ...column, field } : column)),
@@ -32,7 +50,7 @@ export function ColumnsCard({ columns, rows, onChange }: ColumnsCardProps): Reac
   return (
     <CollapsibleCard
       title={t('csvImport.columns.title')}
-      summary={t('csvImport.columns.summary')}
+      summary={summaryLines.join('\n') || t('csvImport.columns.allMatched')}
       isInitiallyExpanded={!hasStart}
     >
       {hasStart ? (
@@ -40,24 +58,21 @@ export function ColumnsCard({ columns, rows, onChange }: ColumnsCardProps): Reac
       ) : (
         <Notice tone="warning" message={t('csvImport.columns.missingStart')} />
       )}
-      {columns.map(({ header, field }, index) => {
-        const text = rows.find(({ texts }) => texts[index])?.texts[index];
-        return (
-          <ChoiceRow
-            key={index}
-            label={header || t('csvImport.columns.unnamed', { columnNumber: index + 1 })}
-            options={options}
-            value={field}
-            onChange={(selectedField) => setField(index, selectedField)}
-          >
-            {text && (
-              <AppText variant="small" color="mutedText" numberOfLines={2}>
-                {t('csvImport.columns.example', { text })}
-              </AppText>
-            )}
-          </ChoiceRow>
-        );
-      })}
+      {items.map(({ field, label, text }, index) => (
+        <ChoiceRow
+          key={index}
+          label={label}
+          options={options}
+          value={field}
+          onChange={(selectedField) => setField(index, selectedField)}
+        >
+          {text && (
+            <AppText variant="small" color="mutedText" numberOfLines={2}>
+              {t('csvImport.columns.example', { text })}
+            </AppText>
+          )}
+        </ChoiceRow>
+      ))}
     </CollapsibleCard>
   );
 }

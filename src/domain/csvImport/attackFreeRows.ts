@@ -20,8 +20,12 @@ function isNegativeCell({ value }: Cell): boolean {
   return isNegative(value) || /^0([.,]0+| ?\/ ?10)$/.test(value);
 }
 
-/** Returns whether a row without a start time records a day with no attack. */
-export function isAttackFreeRow(cells: Cell[], isDailyDiary: boolean): boolean {
+/** Returns whether a row records a day with no attack. */
+export function isAttackFreeRow(
+  cells: Cell[],
+  hasStartTime: boolean,
+  isDailyDiary: boolean,
+): boolean {
   const answerCells = selectCells(cells, 'headacheType', 'intensity');
   const detailCells = selectCells(
     cells,
@@ -34,6 +38,9 @@ export function isAttackFreeRow(cells: Cell[], isDailyDiary: boolean): boolean {
   if (![...answerCells, ...detailCells].every(isNegativeCell)) {
     return false;
   }
+  if (answerCells.length > 0) {
+    return isDailyDiary || !hasStartTime;
+  }
   const medicationCells = selectCells(cells, 'medication', 'ratedMedication');
-  return answerCells.length > 0 || (isDailyDiary && medicationCells.every(isNegativeCell));
+  return isDailyDiary && !hasStartTime && medicationCells.every(isNegativeCell);
 }

@@ -3,18 +3,18 @@ import { normalizeText } from '../text';
 import { createTermMatcher } from './terms';
 
 const FILLER_WORDS =
-  /\b(de|du|des|d|la|le|les|l|a|et|en|sur|ma|of|the|my|and|at|in|out|s|max|peak|total|totale|approx)\b/g;
+  /\b(de|du|des|d|la|le|les|l|a|et|en|sur|ma|of|the|my|and|at|in|out|s|did|do|you|it|was|what|max\w*|peak|totale?|approx\w*)\b/g;
 const ATTACK_WORDS = /\b(attacks?|crises?|migraines?|headaches?|cephalees?|(mal|maux) tete)\b/g;
 
 /** Terms are whole headers, so "Sleep duration" is not the attack's duration. */
 const matchHeaderTerm = createTermMatcher<ColumnField>({
   start: [
-    '((date|time|heure|horaire) ?){1,2}',
-    '((date|time|heure|jour) ){0,2}(start|started|onset|begin|began|debut)( date| time| datetime){0,2}',
+    '((date|time|hour|heure|horaires?) ?){1,2}',
+    '((date|time|when|heure|jour) ){0,2}(start|started|onset|begin|began|debut)( date| time| datetime){0,2}',
     'from|when|quand',
   ],
   end: [
-    '((date|time|heure|jour) ){0,2}(end|ended|stop|stopped|finish|finished|fin)( date| time| datetime){0,2}',
+    '((date|time|when|heure|jour) ){0,2}(end|ended|stop|stopped|finish|finished|fin)( date| time| datetime){0,2}',
     'to|until',
   ],
   duration: [
@@ -22,7 +22,7 @@ const matchHeaderTerm = createTermMatcher<ColumnField>({
     '(nb|nombre) heures|hours|minutes',
   ],
   intensity: [
-    '(pain )?(intensity|severity|level|score|scale|rating)( pain)?|pain',
+    '(pain )?(intensity|severity|level|score|scale|rating)( pain)?|pain|how bad( pain)?',
     '(intensite|severite|niveau|force|echelle|eva)( douleur)?|(note |score )?douleur',
   ],
   headacheType: ['types?|kind'],
@@ -36,8 +36,8 @@ const matchHeaderTerm = createTermMatcher<ColumnField>({
     'signes (annonciateurs|avant coureurs)',
   ],
   medication: [
-    '(acute |rescue |other )?(medications?|medicines?|meds?|drugs?|treatments?)( taken| used| name)?',
-    '(autres? |nom |prise )?(medicaments?|medocs?|traitements?)( pris| utilises?)?',
+    '(acute |rescue |other )?(medications?|medicines?|meds?|drugs?|treatments?)( taken| used| name)?( doses?| dosage)?',
+    '(autres? |nom |prise )?(medicaments?|medocs?|traitements?)( pris| utilises?)?( doses?| dosage)?',
   ],
   ratedMedication: ['(helpful|somewhat helpful|unhelpful|unsure) medication'],
   dose: ['doses?|dosage|posologie'],
@@ -59,6 +59,8 @@ export function toHeaderWords(header: string): string {
 export function matchHeader(header: string): ColumnField | null {
   const words = toHeaderWords(header);
   const term = normalizeText(words.replace(ATTACK_WORDS, ''));
-  // A header such as "Migraine?" holds Yes or No.
-  return words !== '' && term === '' ? 'headacheType' : matchHeaderTerm(term);
+  // "Migraine?" holds Yes or No, whereas "Migraine #" numbers the rows.
+  return words !== '' && term === '' && !header.includes('#')
+    ? 'headacheType'
+    : matchHeaderTerm(term);
 }

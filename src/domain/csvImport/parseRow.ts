@@ -40,7 +40,8 @@ export function parseRow(fileRow: CsvRow, options: RowOptions): ImportedAttack |
     const hasDigit = selectCells(cells, 'start').some(({ value }) => /\d/.test(value));
     return { ...row, reason: hasDigit ? 'invalidDate' : 'missingDate' };
   }
-  if (!times.value.hasStartTime && isAttackFreeRow(cells, isDailyDiary)) {
+  const { startAt, endAt, hasStartTime } = times.value;
+  if (isAttackFreeRow(cells, hasStartTime, isDailyDiary)) {
     return { ...row, reason: 'noAttack' };
   }
   const timeErrors = validateAttackTimes(times.value, now);
@@ -57,8 +58,10 @@ export function parseRow(fileRow: CsvRow, options: RowOptions): ImportedAttack |
   const unreadFigures = [times, intensity, intakes].flatMap(({ unreadCells }) => unreadCells);
   const unreadTerms = [headacheType, locations, symptoms].flatMap(({ unreadCells }) => unreadCells);
   return {
-    ...times.value,
     row,
+    startAt,
+    endAt,
+    hasStartTime,
     intensity: intensity.value,
     intakes: intakes.value,
     headacheType: headacheType.value,

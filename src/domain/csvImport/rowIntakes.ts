@@ -3,19 +3,12 @@ import type { Instant } from '../../types/primitives';
 import type { Language } from '../../types/settings';
 import { isInFuture } from '../attacks/validation';
 import { addDays } from '../dates';
-import { getElapsedMs, getInstantDate, MS_PER_HOUR, replaceWallTime } from '../instants';
-import {
-  type Cell,
-  isNegative,
-  type Reading,
-  selectCells,
-  splitItems,
-  toCellValue,
-} from './cells/cell';
-import { type DateTimeParts, parseDateTime } from './cells/dateTime';
+import { getElapsedMs, getInstantDate, MS_PER_HOUR, resolveLocalTime } from '../instants';
+import { type Cell, isNegative, type Reading, selectCells, splitItems } from './cells/cell';
+import { type DateTimeParts, readDateTime } from './cells/dateTime';
 import { parseMedicationList } from './cells/medications';
 import { formatNoteLine } from './notes';
-import type { RowTimes, TimeOptions } from './rowTimes';
+import { applyUtcOffset, type RowTimes, type TimeOptions } from './rowTimes';
 
 /** A medication may be taken at the first warning sign. An earlier time is on the next day. */
 const MAX_INTAKE_LEAD_MS = 6 * MS_PER_HOUR;
@@ -26,17 +19,18 @@ export interface IntakeOptions extends TimeOptions {
 }
 
 function resolveIntakeTime(
-  { date, time }: Partial<DateTimeParts>,
-  { startAt, hasStartTime }: RowTimes,
-  { clock, now }: TimeOptions,
+  { date, time, utcOffsetMin = null }: Partial<DateTimeParts>,
+  { startAt, hasStartTime, startClock }: RowTimes,
+  now: Instant,
 ): Instant | null {
   if (!time) {
     return null;
   }
+  const clock = applyUtcOffset(startClock, utcOffsetMin);
   const startDate = getInstantDate(startAt);
-  let takenAt = replaceWallTime(clock, startAt, date ?? startDate, time);
+  let takenAt = resolveLocalTime(clock, date ?? startDate, time);
   if (!date && hasStartTime && getElapsedMs(takenAt, startAt) > MAX_INTAKE_LEAD_MS) {
-    takenAt = replaceWallTime(clock, startAt, addDays(startDate, 1), time);
+    takenAt = resolveLocalTime(clock, addDays(startDate, 1), time);
   }
   return isInFuture(takenAt, now) ? null : takenAt;
 }
@@ -57,9 +51,8 @@ function listDoses(cells: Cell[]): string[] {
 export function readRowIntakes(
   cells: Cell[],
   times: RowTimes,
-  options: IntakeOptions,
+  { language, dateOrder, clock, now }: IntakeOptions,
 ): Reading<ImportedIntake[]> {
-  const { language, dateOrder } = options;
   const lists = selectCells(cells, 'medication', 'ratedMedication').map((cell) => ({
     cell,
     ...parseMedicationList(cell.text, cell.header, language),
@@ -74,8 +67,8 @@ export function readRowIntakes(
 
   const timeCells = selectCells(cells, 'intakeTime');
   const instants = timeCells
-    .flatMap(({ text }) => splitItems(text))
-    .map((item) => resolveIntakeTime(parseDateTime(toCellValue(item), dateOrder), times, options));
+    .flatMap((cell) => splitItems(cell.value).map((value) => ({ ...cell, value })))
+    .map((cell) => resolveIntakeTime(readDateTime([cell], dateOrder, clock).value, times, now));
   const hasInstants = instants.length === mentions.length && !instants.includes(null);
 
   return {
@@ -83,8 +76,7 @@ export function readRowIntakes(
       medicationName,
       catalogEntry,
       dose: `${appendHeaderUnit(dose, cell.header)} ${hasDoses ? doses[index] : ''}`.trim(),
-      takenAt:
-        (hasInstants ? instants[index] : null) ?? resolveIntakeTime({ time }, times, options),
+      takenAt: (hasInstants ? instants[index] : null) ?? resolveIntakeTime({ time }, times, now),
       noteLine: formatNoteLine(cell, language),
     })),
     unreadCells: [

@@ -22,6 +22,8 @@ export interface RowTimes {
   startAt: Instant;
   endAt: Instant | null;
   hasStartTime: boolean;
+  /** Keeps the start's time zone, which also applies to intakes. */
+  startClock: Clock;
 }
 
 export interface TimeOptions extends CellFormats {
@@ -37,7 +39,7 @@ function readUtcOffsetMin(cells: Cell[]): Reading<number | null> {
 }
 
 /** Returns a clock in the file's time zone, or `clock` if the file gives none. */
-function applyUtcOffset(clock: Clock, utcOffsetMin: number | null): Clock {
+export function applyUtcOffset(clock: Clock, utcOffsetMin: number | null): Clock {
   return utcOffsetMin === null ? clock : { ...clock, getUtcOffsetMin: () => utcOffsetMin };
 }
 
@@ -54,7 +56,7 @@ function getDefaultStartTime(
 /** Returns the end that the end columns give, or null where it would make up a duration. */
 function resolveStatedEnd(
   { date, time }: DateTimeParts,
-  { startAt, hasStartTime }: Omit<RowTimes, 'endAt'>,
+  { startAt, hasStartTime }: Pick<RowTimes, 'startAt' | 'hasStartTime'>,
   clock: Clock,
 ): Instant | null {
   const startDate = getInstantDate(startAt);
@@ -82,14 +84,15 @@ export function readRowTimes(
   cells: Cell[],
   { clock, now, dateOrder, durationUnit }: TimeOptions,
 ): Reading<RowTimes> | null {
-  const start = readDateTime(selectCells(cells, 'start'), dateOrder);
-  const { date, time } = start.value;
+  const start = readDateTime(selectCells(cells, 'start'), dateOrder, clock);
+  const { date, time, rangeEndTime } = start.value;
   if (date === null) {
     return null;
   }
   const endCells = selectCells(cells, 'end');
   const durationCells = selectCells(cells, 'duration');
-  const end = readDateTime(endCells, dateOrder);
+  const end = readDateTime(endCells, dateOrder, clock);
+  const endParts = { ...end.value, time: end.value.time ?? rangeEndTime };
   const duration = readDurationMin(durationCells, durationUnit);
   const startOffset = readUtcOffsetMin(selectCells(cells, 'startOffset'));
   const endOffset = readUtcOffsetMin(selectCells(cells, 'endOffset'));
@@ -99,18 +102,18 @@ export function readRowTimes(
   const hasStartTime = time !== null;
   const startTime = time ?? getDefaultStartTime(date, duration.value, now);
   const startAt = resolveLocalTime(startClock, date, startTime);
-  const statedEndAt = resolveStatedEnd(end.value, { startAt, hasStartTime }, endClock);
+  const statedEndAt = resolveStatedEnd(endParts, { startAt, hasStartTime }, endClock);
   const computedEndAt =
     duration.value === null
       ? null
       : toLocalInstant(endClock, toTimestampMs(startAt) + duration.value * MS_PER_MINUTE);
 
   // A duration that agrees with the end also supplies its missing date or time.
-  const isConsistent = matchesInstant(end.value, computedEndAt);
+  const isConsistent = matchesInstant(endParts, computedEndAt);
   const endAt = isConsistent ? computedEndAt : (statedEndAt ?? computedEndAt);
-  const isEndRead = isConsistent || (statedEndAt !== null && end.value.time !== null);
+  const isEndRead = isConsistent || (statedEndAt !== null && endParts.time !== null);
   return {
-    value: { startAt, endAt, hasStartTime },
+    value: { startAt, endAt, hasStartTime, startClock },
     unreadCells: [
       ...start.unreadCells,
       ...(isEndRead ? end.unreadCells : endCells),

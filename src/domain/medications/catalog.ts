@@ -47,17 +47,17 @@ const ENTRIES_BY_INGREDIENTS = new Map(
   MEDICATION_CATALOG.map((entry) => [toIngredientKey(listIngredientIds(entry)), entry]),
 );
 
+const MATCHES_BY_WORDS = new Map(NAMES_LONGEST_FIRST.map((match) => [match.words.trim(), match]));
+const ANY_NAME = new RegExp(`\\b(?:${[...MATCHES_BY_WORDS.keys()].join('|')})\\b`, 'g');
+
 /** Takes whole names out of `text`, longest first: "Dafalgan codéine" is not "Dafalgan". */
 function extractNames(text: string): { matches: CatalogMatch[]; otherWords: string[] } {
-  let remainingWords = toWordSequence(text.replace(NUMBERED_TYLENOL, 'Tylenol with codeine'));
-  const matches: CatalogMatch[] = [];
-  for (const { entry, name, words } of NAMES_LONGEST_FIRST) {
-    if (remainingWords.includes(words)) {
-      matches.push({ entry, name });
-      remainingWords = remainingWords.replace(words, ' ');
-    }
-  }
-  return { matches, otherWords: remainingWords.match(/\w+/g) ?? [] };
+  const textWords = toWordSequence(text.replace(NUMBERED_TYLENOL, 'Tylenol with codeine'));
+  const names = textWords.match(ANY_NAME) ?? [];
+  return {
+    matches: names.flatMap((words) => MATCHES_BY_WORDS.get(words) ?? []),
+    otherWords: textWords.replace(ANY_NAME, '').match(/\w+/g) ?? [],
+  };
 }
 
 /**

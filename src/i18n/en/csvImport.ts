@@ -31,7 +31,9 @@ export const csvImport = {
   },
   columns: {
     title: 'Columns',
-    summary: 'Check what each column holds',
+    allMatched: 'Every column is recognised',
+    labelledNote: 'Kept in the notes: {{labels}}',
+    ignored: 'Not imported: {{labels}}',
     hint: 'Tap a column to change what it holds.',
     unnamed: 'Column {{columnNumber}}',
     example: 'For example: {{text}}',

@@ -32,7 +32,9 @@ export const csvImport = {
   },
   columns: {
     title: 'Colonnes',
-    summary: 'Vérifiez le contenu de chaque colonne',
+    allMatched: 'Toutes les colonnes sont reconnues',
+    labelledNote: 'Gardé dans les notes\u00a0: {{labels}}',
+    ignored: 'Non importé\u00a0: {{labels}}',
     hint: 'Touchez une colonne pour indiquer ce qu’elle contient.',
     unnamed: 'Colonne {{columnNumber}}',
     example: 'Par exemple\u00a0: {{text}}',

@@ -65,14 +65,14 @@ export function selectCells(cells: Cell[], ...fields: ColumnField[]): Cell[] {
   return cells.filter(({ field }) => fields.includes(field));
 }
 
-/** Parses each item of `cells`. `parseItem` returns no value for an item that it cannot read. */
+/** `parseItems` returns the values of each item in a cell, and none for an item that it cannot read. */
 export function readListCells<Value>(
   cells: Cell[],
-  parseItem: (item: string, cell: Cell) => Value[],
+  parseItems: (cell: Cell) => Value[][],
 ): Reading<Value[]> {
   const reading: Reading<Value[]> = { value: [], unreadCells: [] };
   for (const cell of cells) {
-    const valuesByItem = listCellItems(cell).map((item) => parseItem(item, cell));
+    const valuesByItem = parseItems(cell);
     reading.value.push(...valuesByItem.flat());
     if (valuesByItem.some((values) => values.length === 0)) {
       reading.unreadCells.push(cell);

@@ -1,16 +1,27 @@
 import { DATE_ORDERS, type DateOrder } from '../../../types/csvImport';
+import type { Clock } from '../../../types/device';
 import type { CalendarDate, TimeOfDay } from '../../../types/primitives';
-import { addElapsedMs, getInstantDate, getInstantTime, MS_PER_MINUTE } from '../../instants';
+import {
+  addElapsedMs,
+  getInstantDate,
+  getInstantOffsetMin,
+  getInstantTime,
+  MS_PER_MINUTE,
+  toLocalInstant,
+  toTimestampMs,
+} from '../../instants';
 import { type Cell, type Reading, toCellValue } from './cell';
 import { parseLeadingDate } from './date';
 import { MINUTES_PER_UNIT } from './duration';
 import { parseNumber } from './number';
-import { parseTime } from './time';
+import { parseTime, parseTimeRange } from './time';
 
 /** Each part is null if the file does not give it. */
 export interface DateTimeParts {
   date: CalendarDate | null;
   time: TimeOfDay | null;
+  /** The second time of a range such as "14h-18h". */
+  rangeEndTime: TimeOfDay | null;
   utcOffsetMin: number | null;
 }
 
@@ -18,12 +29,19 @@ interface ParsedDateTime extends DateTimeParts {
   isFullyRead: boolean;
 }
 
+const NO_DATE_TIME: DateTimeParts = {
+  date: null,
+  time: null,
+  rangeEndTime: null,
+  utcOffsetMin: null,
+};
+
 /** Spreadsheets store a date as days since this instant. The pattern covers 1982 to 2064. */
 const SERIAL_EPOCH = '1899-12-30T00:00:00+00:00';
 const SERIAL_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
 
 /** A negative offset needs a "T" or seconds, because "09:00-12:00" is a range. */
-const OFFSET_PATTERN = /(?: ?(?:z|utc|gmt)| ?(\+|(?<=^t.*|:\d\d:[\d.]+ ?)-)(\d\d):?(\d\d))$/;
+const OFFSET_PATTERN = / ?(?:z|utc|gmt|(\+|(?<=^t.*|:\d\d:[\d.]+ ?)-)(0\d|1[0-4]):?([0-5]\d))$/;
 const DATE_TIME_SEPARATOR = /^(t|[-, ]+)/;
 
 function parseSerialDate(value: string): ParsedDateTime {
@@ -31,7 +49,7 @@ function parseSerialDate(value: string): ParsedDateTime {
   const elapsedMs = Math.round(dayCount * MINUTES_PER_UNIT.days) * MS_PER_MINUTE;
   const wallTime = addElapsedMs(SERIAL_EPOCH, elapsedMs);
   const time = Number.isInteger(dayCount) ? null : getInstantTime(wallTime);
-  return { date: getInstantDate(wallTime), time, utcOffsetMin: null, isFullyRead: true };
+  return { ...NO_DATE_TIME, date: getInstantDate(wallTime), time, isFullyRead: true };
 }
 
 function parseUtcOffsetMin(timeText: string): number | null {
@@ -49,9 +67,10 @@ export function parseDateTime(value: string, dateOrder: DateOrder): ParsedDateTi
     return parseSerialDate(value);
   }
   const { date = null, remainder = value } = parseLeadingDate(value, dateOrder) ?? {};
-  const time = parseTime(remainder.replace(OFFSET_PATTERN, '').replace(DATE_TIME_SEPARATOR, ''));
+  const timeText = remainder.replace(OFFSET_PATTERN, '').replace(DATE_TIME_SEPARATOR, '');
+  const [time, rangeEndTime] = parseTimeRange(timeText) ?? [parseTime(timeText), null];
   const utcOffsetMin = time === null ? null : parseUtcOffsetMin(remainder);
-  return { date, time, utcOffsetMin, isFullyRead: time !== null || remainder === '' };
+  return { date, time, rangeEndTime, utcOffsetMin, isFullyRead: time !== null || remainder === '' };
 }
 
 export function isDateText(text: string): boolean {
@@ -62,18 +81,42 @@ export function isDateText(text: string): boolean {
   });
 }
 
+/** Apps export UTC wherever the user was, so the device's time zone gives the likelier date. */
+function convertUtcToLocal(parts: DateTimeParts, clock: Clock): DateTimeParts {
+  if (parts.utcOffsetMin !== 0 || parts.date === null) {
+    return parts;
+  }
+  const instant = toLocalInstant(clock, toTimestampMs(`${parts.date}T${parts.time}:00Z`));
+  return {
+    ...parts,
+    date: getInstantDate(instant),
+    time: getInstantTime(instant),
+    utcOffsetMin: getInstantOffsetMin(instant),
+  };
+}
+
 /** Combines the first date and the first time in `cells`. A cell that disagrees is unread. */
-export function readDateTime(cells: Cell[], dateOrder: DateOrder): Reading<DateTimeParts> {
-  const parts: DateTimeParts = { date: null, time: null, utcOffsetMin: null };
+export function readDateTime(
+  cells: Cell[],
+  dateOrder: DateOrder,
+  clock: Clock,
+): Reading<DateTimeParts> {
+  const parts = { ...NO_DATE_TIME };
   const unreadCells: Cell[] = [];
   for (const cell of cells) {
-    const { date, time, utcOffsetMin, isFullyRead } = parseDateTime(cell.value, dateOrder);
+    const { date, time, rangeEndTime, utcOffsetMin, isFullyRead } = parseDateTime(
+      cell.value,
+      dateOrder,
+    );
     parts.date ??= date;
-    parts.time ??= time;
-    parts.utcOffsetMin ??= utcOffsetMin;
-    if (!isFullyRead || (date && date !== parts.date) || (time && time !== parts.time)) {
+    if (parts.time === null) {
+      Object.assign(parts, { time, rangeEndTime, utcOffsetMin });
+    }
+    const isConflicting =
+      (date !== null && date !== parts.date) || (time !== null && time !== parts.time);
+    if (!isFullyRead || isConflicting || (rangeEndTime !== null && cell.field !== 'start')) {
       unreadCells.push(cell);
     }
   }
-  return { value: parts, unreadCells };
+  return { value: convertUtcToLocal(parts, clock), unreadCells };
 }

@@ -1,5 +1,12 @@
 import type { HeadacheType } from '../../../types/attack';
-import { type Cell, isAffirmative, isNegative, listCellItems, type Reading } from './cell';
+import {
+  type Cell,
+  isAffirmative,
+  isNegative,
+  listCellItems,
+  type Reading,
+  toCellValue,
+} from './cell';
 
 const MIGRAINE = /migrain|aura/;
 const NOT_MIGRAINE = /\b(non?|not|pas)\b.*migrain/;
@@ -8,7 +15,10 @@ const OTHER_HEADACHE =
 
 /** A row is a migraine unless it names another headache, or answers No under "Migraine". */
 export function readHeadacheType(cells: Cell[]): Reading<HeadacheType> {
-  const items = cells.flatMap(listCellItems);
+  // A score under "Migraine" or "Headache" answers Yes.
+  const items = cells.flatMap((cell) =>
+    /^[1-9]/.test(cell.value) ? toCellValue(cell.header) : listCellItems(cell),
+  );
   const isMigraine = items.some((item) => MIGRAINE.test(item) && !NOT_MIGRAINE.test(item));
   const isOther =
     items.some((item) => OTHER_HEADACHE.test(item) || NOT_MIGRAINE.test(item)) ||

@@ -29,18 +29,17 @@ const TIME_IN_TEXT =
   /(?:(?:^| )(?:à|a|at|vers) |@ ?)?\b\d{1,2}(?:(?:[:.]\d\d)? ?[ap]m|:\d\d| ?h(?:\d\d)?)\b/i;
 const NOT_TAKEN =
   /^(no|not|none|without|pas|sans|aucune?|rien|plus de)\b|\b(not taken?|n't take|forgot|ran out|(pas|non) pris|oubli)/;
-const INGREDIENT_SEPARATOR = /(?:\+|\/(?= ?[a-zà-ÿ]{5}))(?![^(]*\))/i;
-const WITH_SEPARATOR = /\s(?:with|avec)\s/i;
-const CLASS_HEADER = /^(triptans?|nsaids?|ains|painkillers?|antalgiques?|anti-?inflammatoires?)\b/;
+/** A slash separates names, but not "1/2" or "mg/ml". Caffeine stays with the name before it. */
+const PLUS_SEPARATOR = /(?:\+|\/(?= ?[a-zà-ÿ]{5}))(?! ?caff?[eé]ine|[^(]*\))/i;
+const WITH_SEPARATOR = /\s(?:with|avec)\s(?!cod[eé]ine)/i;
+const CLASS_HEADER = /^(triptans?|nsaids?|ains|painkillers?|antalgiques?|anti-?inflammatoires?)$/;
 const HEADER_FILLER = /\(.*\)|\?|\b(taken|pris)\b/gi;
 
 /** Returns whether `header` itself names a medication, so that its cells hold a Yes or a dose. */
 export function isMedicationHeader(header: string): boolean {
   const name = toCellValue(header.replace(HEADER_FILLER, ''));
   const match = identifyMedication(name);
-  return match
-    ? match.otherWords.every((word) => DOSE_WORD.test(word))
-    : name !== '' && name.replace(CLASS_HEADER, '') === '';
+  return match ? match.otherWords.every((word) => DOSE_WORD.test(word)) : CLASS_HEADER.test(name);
 }
 
 function isCombinationAnalgesic(text: string): boolean {
@@ -48,18 +47,17 @@ function isCombinationAnalgesic(text: string): boolean {
 }
 
 /** "Zomig + Advil" is two medications, and "paracetamol + codeine" is one. */
-function splitMedications(item: string): string[] {
-  const parts = splitItems(item, INGREDIENT_SEPARATOR);
-  const isOneProduct =
-    (isCombinationAnalgesic(item) && !parts.some(isCombinationAnalgesic)) ||
-    /^ergotamine\W+caf/i.test(item);
-  if (isOneProduct) {
-    return [item];
-  }
-  return parts.flatMap((part) => {
-    const names = splitItems(part, WITH_SEPARATOR);
-    return names.every(findCatalogEntry) && !/cod[eé]ine/i.test(part) ? names : [part];
-  });
+function splitAtPlus(item: string): string[] {
+  const parts = splitItems(item, PLUS_SEPARATOR);
+  const isCombination =
+    parts.length > 1 && isCombinationAnalgesic(item) && !parts.some(isCombinationAnalgesic);
+  return isCombination ? [item] : parts;
+}
+
+/** "Zomig with Advil" is two medications, and "Advil with food" is one. */
+function splitAtWith(item: string): string[] {
+  const parts = splitItems(item, WITH_SEPARATOR);
+  return parts.length > 1 && parts.every(findCatalogEntry) ? parts : [item];
 }
 
 function parseMedication(item: string, language: Language): MedicationList {
@@ -101,7 +99,8 @@ export function parseMedicationList(
   const headerName = isMedicationHeader(header) ? header.replace(HEADER_FILLER, '').trim() : null;
   const lists = splitItems(text)
     .filter((item) => !isNegative(toCellValue(item)))
-    .flatMap(splitMedications)
+    .flatMap(splitAtPlus)
+    .flatMap(splitAtWith)
     .map((item) => {
       if (headerName === null || findCatalogEntry(item) || NOT_TAKEN.test(toCellValue(item))) {
         return parseMedication(item, language);

@@ -1,10 +1,20 @@
 import { PAIN_ZONE_IDS, type PainZoneId } from '../../../constants/painZones';
 import { createTermMatcher } from '../terms';
-import { type Cell, type Reading, readListCells, splitItems } from './cell';
+import {
+  type Cell,
+  listCellItems,
+  type Reading,
+  readListCells,
+  splitItems,
+  toCellValue,
+} from './cell';
 
 const LEFT_SIDE = /\b(left|gauches?)\b|(^| )[gl]$|^l /;
 const RIGHT_SIDE = /\b(right|droite?s?)\b|(^| )[dr]$|^r /;
 const BOTH_SIDES = /\b(both|deux|bilaterale?|temples|tempes|eyes|yeux)\b/;
+const HEAD = /\b(head|tete|crane|hemicrani\w+|unilaterale?)\b/;
+/** The comma of "Forehead, left" does not end an item. */
+const COMMA_BEFORE_SIDE = /,(?= ?(?:left|right|(?:[aà] )?(?:gauche|droite)) ?(?:[,;]|$))/gi;
 const FILLER_WORD =
   /^(left|right|gauches?|droite?s?|both|deux|bilaterale?|side|cotes?|the|of|or|ou|de|des|du|la|les?|[adglr])$/;
 
@@ -45,14 +55,17 @@ function parsePainZones(item: string): PainZoneId[] {
   return isBilateral ? [`${area}Left`, `${area}Right`] : [];
 }
 
-export function mentionsHeadArea(value: string): boolean {
+export function mentionsHeadArea(text: string): boolean {
+  const value = toCellValue(text);
   return (
-    [LEFT_SIDE, RIGHT_SIDE, BOTH_SIDES].some((pattern) => pattern.test(value)) ||
+    [LEFT_SIDE, RIGHT_SIDE, BOTH_SIDES, HEAD].some((pattern) => pattern.test(value)) ||
     splitItems(value).some(findArea)
   );
 }
 
 export function readPainZones(cells: Cell[]): Reading<PainZoneId[]> {
-  const { value, unreadCells } = readListCells(cells, parsePainZones);
+  const { value, unreadCells } = readListCells(cells, (cell) =>
+    listCellItems({ ...cell, text: cell.text.replace(COMMA_BEFORE_SIDE, ' ') }).map(parsePainZones),
+  );
   return { value: PAIN_ZONE_IDS.filter((zoneId) => value.includes(zoneId)), unreadCells };
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../constants/symptoms';
 import type { Symptom } from '../../../types/attack';
 import { createTermMatcher } from '../terms';
-import { type Cell, type Reading, readListCells } from './cell';
+import { type Cell, listCellItems, type Reading, readListCells } from './cell';
 
 function createSensitivityTerm(stimulus: string): string {
   return `(sensitiv(e|ity) to |(sensibilite|sensible|gene|intolerance) (a la|aux?) )?(${stimulus})s?( sensitivity)?`;
@@ -57,7 +57,9 @@ function parseSymptom(item: string, { field }: Cell): Symptom[] {
 }
 
 export function readSymptoms(cells: Cell[]): Reading<Symptom[]> {
-  const { value, unreadCells } = readListCells(cells, parseSymptom);
+  const { value, unreadCells } = readListCells(cells, (cell) =>
+    listCellItems(cell).map((item) => parseSymptom(item, cell)),
+  );
   const symptomsByKey = new Map(value.map((symptom) => [symptom.phase + symptom.code, symptom]));
   return { value: [...symptomsByKey.values()], unreadCells };
 }

@@ -4,6 +4,9 @@ const TIME_PREFIX = /^(?:(?:a|at|vers|around|about) |[~@] ?)/;
 const TIME_PATTERN =
   /^(\d{1,2}) ?(?:[:.h]|heures?)? ?([0-5]\d)?(?::\d\d(?:\.\d+)?| ?min)? ?(?:([ap])\.?m?\.?)?$/;
 
+const TIME_RANGE = /^(?:de |from )?(.+?)(?: ?[-–] ?| a | to )(.+)$/;
+const MERIDIEM = /\d ?[ap]/;
+
 /** "0.25" is either 00:25 or a spreadsheet's fraction of a day. */
 const DAY_FRACTION = /^0\./;
 
@@ -29,4 +32,15 @@ export function parseTime(value: string): TimeOfDay | null {
   }
   const time = `${String(hour).padStart(2, '0')}:${minutes}`;
   return time <= '24:00' ? time : null;
+}
+
+/** Reads "14h-18h" or "2pm to 6pm". Returns null for "2-6pm", whose first time is ambiguous. */
+export function parseTimeRange(value: string): [start: TimeOfDay, end: TimeOfDay] | null {
+  const [, startText, endText] = TIME_RANGE.exec(value) ?? [];
+  if (!startText || !endText || MERIDIEM.test(startText) !== MERIDIEM.test(endText)) {
+    return null;
+  }
+  const startTime = parseTime(startText);
+  const endTime = parseTime(endText);
+  return startTime && endTime ? [startTime, endTime] : null;
 }
