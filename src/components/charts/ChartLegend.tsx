@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 
@@ -11,7 +10,7 @@ interface ChartLegendProps {
 
 export function ChartLegend({ title, items }: ChartLegendProps): ReactNode {
   return (
-    <Row isWrapping gap="xs" style={styles.legend}>
+    <Row isWrapping gap="md" style={styles.legend}>
       {title !== undefined && (
         <AppText variant="caption" color="mutedText">
           {title}
@@ -30,6 +29,6 @@ export function ChartLegend({ title, items }: ChartLegendProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'center', columnGap: SPACING.md },
+  legend: { justifyContent: 'center' },
   swatch: { width: 12, height: 12, borderRadius: 3 },
 });

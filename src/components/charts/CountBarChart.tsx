@@ -35,7 +35,8 @@ export function CountBarChart({ labels, series }: CountBarChartProps): ReactNode
           height={CHART_HEIGHT}
           yDomain={[0, maxCount * Y_DOMAIN_RATIO]}
           barRadius={4}
-          barWidthRatio={series.length > 1 ? 0.9 : 0.7}
+          barWidthRatio={0.8}
+          barGapRatio={0.04}
           labelStrategy="show"
           legend={false}
           showValuesOnTopOfBars
@@ -58,6 +59,6 @@ export function CountBarChart({ labels, series }: CountBarChartProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // The library pads the plot, also for the hidden axis labels, so the chart extends into the card's padding.
+  // The negative margins cancel the library's padding, which includes room for the hidden y axis.
   chart: { height: CHART_HEIGHT, margin: -SPACING.md, marginLeft: -SPACING.xxl },
 });

@@ -1,11 +1,15 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { Divider } from '../common/Divider';
 import { joinLabels } from '../common/joinLabels';
 import { Row } from '../common/Row';
+import { ValueRow } from '../common/ValueRow';
+
+/** Above this, words no longer fit their column, so each row becomes a list of values. */
+const MAX_COLUMNAR_FONT_SCALE = 1.2;
 
 export interface TableData {
   /** The first column names each row. */
@@ -19,23 +23,28 @@ interface TableCellsProps {
 }
 
 function TableCells({ cells, isHeader = false }: TableCellsProps): ReactNode {
-  return cells.map((cell, columnIndex) => (
-    <AppText
-      key={columnIndex}
-      variant={isHeader ? 'caption' : 'small'}
-      color={isHeader ? 'mutedText' : 'text'}
-      isStrong={!isHeader && columnIndex > 0}
-      align={columnIndex === 0 ? undefined : 'right'}
-      style={columnIndex === 0 ? styles.nameCell : styles.valueCell}
-    >
-      {cell}
-    </AppText>
-  ));
+  return (
+    <Row aria-hidden={isHeader}>
+      {cells.map((cell, columnIndex) => (
+        <AppText
+          key={columnIndex}
+          variant={isHeader ? 'caption' : 'small'}
+          color={isHeader ? 'mutedText' : 'text'}
+          isStrong={!isHeader && columnIndex > 0}
+          align={columnIndex === 0 ? undefined : 'right'}
+          style={columnIndex === 0 ? styles.nameCell : styles.valueCell}
+        >
+          {cell}
+        </AppText>
+      ))}
+    </Row>
+  );
 }
 
 /** Phone screen readers have no table navigation, so each row is read with its column headers. */
 export function DataTable({ headers, rows }: TableData): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useWindowDimensions().fontScale > MAX_COLUMNAR_FONT_SCALE;
 
   function describeRow([name, ...values]: string[]): string {
     const labelledValues = values.map((value, valueIndex) =>
@@ -44,17 +53,28 @@ export function DataTable({ headers, rows }: TableData): ReactNode {
     return joinLabels(name, ...labelledValues);
   }
 
+  function renderStackedRow([name, ...values]: string[]): ReactNode {
+    return (
+      <Column aria-hidden>
+        <AppText variant="small" isStrong>
+          {name}
+        </AppText>
+        {values.map((value, valueIndex) => (
+          <ValueRow key={valueIndex} label={headers[valueIndex + 1] ?? ''} value={value} />
+        ))}
+      </Column>
+    );
+  }
+
   return (
     <Column gap="sm">
-      <Row aria-hidden>
-        <TableCells cells={headers} isHeader />
-      </Row>
+      {!isStacked && <TableCells cells={headers} isHeader />}
       {rows.map((cells, rowIndex) => (
         <Fragment key={rowIndex}>
           <Divider />
-          <Row accessible role="group" aria-label={describeRow(cells)}>
-            <TableCells cells={cells} />
-          </Row>
+          <Column accessible role="group" aria-label={describeRow(cells)}>
+            {isStacked ? renderStackedRow(cells) : <TableCells cells={cells} />}
+          </Column>
         </Fragment>
       ))}
     </Column>
