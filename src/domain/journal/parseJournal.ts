@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { type Journal, JOURNAL_FORMAT_VERSION, journalSchema } from '../../types/journal';
+import { type Journal, JOURNAL_FORMAT_VERSION } from '../../types/journal';
+import { settingsSchema } from '../../types/settings';
 import { toError } from '../errors';
 import { FileError } from '../fileError';
 import { assertJournalIntegrity } from './integrity';
+import { TABLE_SCHEMAS } from './tableSchemas';
 
-const MAX_REPORTED_ISSUE_COUNT = 3;
+const ROWS_PER_STEP = 200;
 
-const versionedDocumentSchema = z.object({ formatVersion: z.int().min(1) });
+const documentSchema = z.looseObject({ formatVersion: z.int().min(1) });
+const rowListSchema = z.array(z.unknown()).default([]);
 
 function parseJson(jsonText: string): unknown {
   try {
@@ -16,30 +19,59 @@ function parseJson(jsonText: string): unknown {
   }
 }
 
-function assertSupportedVersion(document: unknown): void {
-  const { data } = versionedDocumentSchema.safeParse(document);
-  if (data === undefined) {
+function parseDocument(jsonText: string): Record<string, unknown> {
+  const { data: document } = documentSchema.safeParse(parseJson(jsonText));
+  if (document === undefined) {
     throw new FileError('unknownFormat', 'journal must be an object with an integer formatVersion');
   }
-  if (data.formatVersion > JOURNAL_FORMAT_VERSION) {
+  if (document.formatVersion > JOURNAL_FORMAT_VERSION) {
     throw new FileError(
       'newerVersion',
-      `formatVersion must be at most ${JOURNAL_FORMAT_VERSION}, got ${data.formatVersion}`,
+      `formatVersion must be at most ${JOURNAL_FORMAT_VERSION}, got ${document.formatVersion}`,
     );
   }
+  return document;
+}
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    const messages = result.error.issues.map(
+      (issue) => `${z.core.toDotPath([...path, ...issue.path])}: ${issue.message}`,
+    );
+    throw new FileError('invalidContent', messages.join('; '));
+  }
+  return result.data;
+}
+
+/** `parseJournal` as a generator, for a caller that must let the UI run between steps. */
+export function* parseJournalInSteps(jsonText: string): Generator<void, Journal> {
+  const document = parseDocument(jsonText);
+  const fields: Record<string, unknown> = {
+    formatVersion: JOURNAL_FORMAT_VERSION,
+    settings: parseValue(settingsSchema, document.settings, ['settings']),
+  };
+  for (const { tableName, rowSchema } of TABLE_SCHEMAS) {
+    const rows: unknown[] = [];
+    for (const row of parseValue(rowListSchema, document[tableName], [tableName])) {
+      if (rows.length % ROWS_PER_STEP === 0) {
+        yield;
+      }
+      rows.push(parseValue(rowSchema, row, [tableName, rows.length]));
+    }
+    fields[tableName] = rows;
+  }
+  const journal = fields as Journal;
+  assertJournalIntegrity(journal);
+  return journal;
 }
 
 /** Returns the journal in `jsonText`, with defaults applied, or throws a `FileError`. */
 export function parseJournal(jsonText: string): Journal {
-  const document = parseJson(jsonText);
-  assertSupportedVersion(document);
-  const result = journalSchema.safeParse(document);
-  if (!result.success) {
-    const messages = result.error.issues
-      .slice(0, MAX_REPORTED_ISSUE_COUNT)
-      .map(({ path, message }) => `${z.core.toDotPath(path)}: ${message}`);
-    throw new FileError('invalidContent', messages.join('; '));
+  const steps = parseJournalInSteps(jsonText);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
   }
-  assertJournalIntegrity(result.data);
-  return result.data;
+  return step.value;
 }

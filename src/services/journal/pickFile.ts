@@ -1,4 +1,4 @@
-import { BYTES_PER_MB, MAX_FILE_SIZE_MB } from '../../constants/fileLimits';
+import { BYTES_PER_MB, FILE_TIMEOUT_MS, MAX_FILE_SIZE_MB } from '../../constants/fileLimits';
 import { FileError } from '../../domain/fileError';
 import type { Dependencies } from '../../types/dependencies';
 import { applyTimeout } from '../timeout';
@@ -23,5 +23,6 @@ export async function pickAndReadFile({ files }: Dependencies): Promise<LoadedFi
       `file size must be at most ${MAX_FILE_SIZE_MB} MB, got ${file.sizeBytes} bytes`,
     );
   }
-  return { name: file.name, bytes: await applyTimeout(file.readBytes(), 'file.readBytes') };
+  const bytes = await applyTimeout(file.readBytes(), 'file.readBytes', FILE_TIMEOUT_MS);
+  return { name: file.name, bytes };
 }
