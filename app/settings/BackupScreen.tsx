@@ -1,5 +1,27 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackupOverview } from '../../src/components/backup/BackupOverview';
+import { BackupSetupForm } from '../../src/components/backup/BackupSetupForm';
+import { DetailScreen } from '../../src/components/common/DetailScreen';
+import { QueryView } from '../../src/components/common/QueryView';
+import { useJournalQuery } from '../../src/hooks/useJournalQuery';
+import { loadBackupStatus } from '../../src/services/backup/backupStatus';
 
 export function BackupScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const query = useJournalQuery(loadBackupStatus);
+  const status = query.data;
+
+  if (status === undefined || query.error) {
+    return (
+      <DetailScreen title={t('menu.routes.Backup.label')}>
+        <QueryView query={query} />
+      </DetailScreen>
+    );
+  }
+  return status.mode === 'on' ? (
+    <BackupOverview status={status} />
+  ) : (
+    <BackupSetupForm isKeyMissing={status.mode === 'keyMissing'} />
+  );
 }

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { RestoreFlow } from '../../src/components/backup/RestoreFlow';
+import { useAppNavigation } from '../../src/hooks/useAppNavigation';
 
 export function RestoreScreen(): ReactNode {
-  return null;
+  const { goBack } = useAppNavigation();
+  return <RestoreFlow onBack={goBack} onRestored={goBack} />;
 }
