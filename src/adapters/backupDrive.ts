@@ -11,13 +11,13 @@ const cancellationSchema = z.object({
 });
 
 /** Android's own storage uses ids like `primary:Documents/Backups`. A cloud drive's are opaque. */
-const ANDROID_PATH_ID_PATTERN = /^[\w-]+:(?:.*\/)?([^/]+)$/;
+const ANDROID_PATH_ID_PATTERN = /\/tree\/[\w-]+:(?:.*\/)?([^/]+)\/?$/;
 
 /** Android's picker has already made the access permanent. iOS needs a bookmark for that. */
 async function persistDirectory({ uri, name }: Directory): Promise<BackupDirectory> {
   return Platform.OS === 'ios'
     ? { reference: await getStorageModule().createBookmark(uri), name }
-    : { reference: uri, name: ANDROID_PATH_ID_PATTERN.exec(name)?.[1] ?? null };
+    : { reference: uri, name: ANDROID_PATH_ID_PATTERN.exec(decodeURIComponent(uri))?.[1] ?? null };
 }
 
 async function runWithAccess<Result>(
