@@ -8,9 +8,11 @@ import { buildHabit, buildIntake, buildMedication, buildPreventiveSchedule } fro
 /** The 180 days that end on this date overlap seven months. */
 export const REPORT_NOW = '2026-06-20T15:00:00+02:00';
 
-export function buildPatientJournal(profile: PatientProfile) {
+/** Names and notes are in French, which is the longer language. The app is in English. */
+export function buildPatientJournal(profile: PatientProfile): Journal {
   const clock = createFakeClock({ now: REPORT_NOW, timeZone: 'Europe/Paris' });
-  return generateJournal({ clock, seed: 7, dayCount: 400, profile, language: 'fr' });
+  const journal = generateJournal({ clock, seed: 7, dayCount: 400, profile, language: 'fr' });
+  return { ...journal, settings: { ...journal.settings, language: 'en' } };
 }
 
 /** Replaces the habits with `habitCount` others whose names have the maximum 40 characters. */

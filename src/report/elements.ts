@@ -48,8 +48,7 @@ export function renderTable<Row>(columns: TableColumn<Row>[], rows: readonly Row
   </table>`;
 }
 
-/** A section moves to the next page whole when it does not fit. */
-export function renderSection(title: string, content: Content): Markup {
+export function renderSection(title: Content, content: Content): Markup {
   return markup`<section><h2>${title}</h2>${content}</section>`;
 }
 

@@ -19,11 +19,14 @@ import { renderPreventives } from './sections/preventives';
 import { renderStyles } from './styles';
 
 const PX_PER_PT = 96 / 72;
+/** From this many month rows, the first page needs tighter spacing to fit. */
+const MIN_COMPACT_MONTH_COUNT = 5;
 
 export function renderReport(data: ReportData, deviceLocale: DeviceLocale): PrintableDocument {
   const locale = createReportLocale(deviceLocale);
   const { t } = locale;
   const pageFormat = getPageFormat(deviceLocale.regionCode);
+  const isCompact = data.months.length >= MIN_COMPACT_MONTH_COUNT;
 
   const { source } = markup`<!DOCTYPE html>
 <html lang="${deviceLocale.language}">
@@ -35,7 +38,7 @@ export function renderReport(data: ReportData, deviceLocale: DeviceLocale): Prin
     ${renderStyles(pageFormat)}
   </head>
   <body>
-    <div class="first-page">
+    <div class="first-page${isCompact && ' compact'}">
       ${renderHeader(data, locale)}
       ${renderKpis(data, locale)}
       ${renderMonths(data, locale)}

@@ -55,20 +55,23 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
     h1, h2, h3, thead th { color: ${COLORS.navy}; }
     h1 { font-size: 19pt; }
     h2 { font-size: 12pt; margin-bottom: 3pt; }
-    h3 { font-size: 9.5pt; margin: 6pt 0 2pt; }
+    h3 { font-size: 9.5pt; margin: 9pt 0 2pt; }
     h2, h3 { break-after: avoid; }
     small, .note { font-size: 8pt; font-weight: normal; color: ${COLORS.muted}; }
     .note { margin-top: 3pt; }
+    h2 + .note { margin: 0 0 4pt; }
     .empty { font-size: 10pt; font-style: italic; color: ${COLORS.muted}; }
     .unbroken { white-space: nowrap; }
     svg { vertical-align: middle; }
 
-    section { padding-top: 11pt; }
-    section.continued { padding-top: 2pt; }
+    section { padding-top: 15pt; }
+    .appendix section { padding-top: 0; }
+    .compact section { padding-top: 10pt; }
     section, figure, tr, .disclaimer { break-inside: avoid; }
     /* Not a forced break: a long list of treatments continues above the next section. */
     .first-page { min-height: ${heightPt - 3 * marginPt}pt; }
-    .new-page { break-before: page; }
+    .first-page section { break-inside: auto; }
+    .appendix { break-before: page; }
     .columns { display: flex; gap: 16pt; align-items: flex-start; }
     .columns > * { flex: 1; min-width: 0; }
     .wide-right .columns > :last-child { flex: 1.5; }
@@ -82,7 +85,7 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
       border-radius: 3pt;
       font-size: 7.5pt;
     }
-    footer { padding-top: 8pt; }
+    footer { padding-top: 8pt; break-before: avoid; }
 
     .figures { display: flex; }
     .figures > div { flex: 1; min-width: 0; padding: 0 4pt 0 7pt; border-left: 0.5pt solid ${COLORS.rule}; }
@@ -98,6 +101,7 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
     .groups p { padding-bottom: 1pt; border-bottom: 0.5pt solid ${COLORS.muted}; }
     .content-sized table { table-layout: auto; }
     td small { display: block; white-space: pre-line; }
+    .first-page:not(.compact) tbody td { padding-top: 3pt; padding-bottom: 3pt; }
     .dense table { font-size: 8pt; }
     .dense td { padding-top: 0.75pt; padding-bottom: 0.75pt; }
     .left { text-align: left; }

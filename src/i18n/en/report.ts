@@ -10,10 +10,9 @@ export const report = {
   omittedRows_other: '{{count}} weaker factors are not listed.',
   kpis: {
     attackDayCount: 'Migraine days',
-    headacheDayCount: 'Headache days, all types',
+    headacheDayCount: 'Headache days, all\u00a0types',
     attackCount: 'Migraine attacks',
     attackFreeDayCount: 'Attack-free days',
-    stoppedDayCount: 'Days with activity stopped',
     acuteMedicationDayCount: 'Acute medication days',
     mohDayCount: 'Days counted towards MOH',
   },
@@ -36,6 +35,9 @@ export const report = {
       ergot: 'Ergots',
       multipleClasses: 'Total',
     },
+    wholeMonths: '(the first includes days before the period)',
+    noOveruseNote:
+      'No calendar month reaches an ICHD-3 intake threshold for medication-overuse headache (MOH).',
     partialNote: 'Partial month.',
     overuseNote: 'ICHD-3 intake threshold for medication-overuse headache (MOH) reached.',
   },
@@ -145,7 +147,7 @@ export const report = {
   evidence: {
     empty: 'Not enough data to test any factor.',
     scope: '{{dateRange}}: up to two years of tracked days, whatever the period of the report.',
-    noLink: 'No factor is linked with the attacks so far.',
+    noLink: 'None of the factors below is linked with the attacks so far.',
     level: 'Link',
     supported: 'Supported',
     possible: 'Possible',
@@ -178,7 +180,7 @@ export const report = {
     title: 'Method',
     days: {
       label: 'Days.',
-      text: 'A migraine day is a calendar day that a migraine attack overlaps; an attack left open counts for 72\u00a0h at most. Headache days add other headaches. The patient chooses the type. Only a tracked day can be attack-free. Month rows and the calendar show whole months, so the first may begin before the period.',
+      text: 'A migraine day is a calendar day that a migraine attack overlaps; an attack left open counts for 72\u00a0h at most. Headache days add other headaches. The patient chooses the type. Only a tracked day can be attack-free.',
     },
     overuse: {
       label: 'Medication.',

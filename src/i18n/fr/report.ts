@@ -9,10 +9,9 @@ export const report = {
   omittedRows_other: '{{count}} facteurs plus faibles ne sont pas détaillés.',
   kpis: {
     attackDayCount: 'Jours de migraine',
-    headacheDayCount: 'Jours de céphalée',
+    headacheDayCount: 'Jours de céphalée, tous types',
     attackCount: 'Crises de migraine',
-    attackFreeDayCount: 'Jours sans\u00a0crise',
-    stoppedDayCount: 'Jours d’arrêt des activités',
+    attackFreeDayCount: 'Jours sans crise',
     acuteMedicationDayCount: 'Jours avec traitement de crise',
     mohDayCount: 'Jours de prise à risque de CAM',
   },
@@ -35,6 +34,9 @@ export const report = {
       ergot: 'Ergotés',
       multipleClasses: 'Total',
     },
+    wholeMonths: '(le premier inclut des jours antérieurs à la période)',
+    noOveruseNote:
+      'Aucun mois civil n’atteint un seuil de prises de la céphalée par abus médicamenteux (CAM), selon l’ICHD-3.',
     partialNote: 'Mois incomplet.',
     overuseNote:
       'Seuil de prises de la céphalée par abus médicamenteux (CAM) atteint, selon l’ICHD-3.',
@@ -69,8 +71,8 @@ export const report = {
     lastInjection: 'Dernière injection\u00a0: {{date}}',
     nextInjection: 'Suivante prévue le {{date}}',
     adherence: 'Observance',
-    doses_one: '{{takenCount}} sur {{count}} prise',
-    doses_other: '{{takenCount}} sur {{count}} prises',
+    doses_one: '{{takenCount}}/{{count}} prise',
+    doses_other: '{{takenCount}}/{{count}} prises',
     injectionCount_one: '{{count}} injection',
     injectionCount_other: '{{count}} injections',
     interval: 'intervalle de {{dayCount}}\u00a0j',
@@ -148,7 +150,7 @@ export const report = {
     empty: 'Données insuffisantes pour tester un facteur.',
     scope:
       '{{dateRange}}\u00a0: jusqu’à deux ans de jours suivis, quelle que soit la période du rapport.',
-    noLink: 'Aucun facteur n’est associé aux crises à ce jour.',
+    noLink: 'Aucun des facteurs ci-dessous n’est associé aux crises à ce jour.',
     level: 'Association',
     supported: 'Étayée',
     possible: 'Possible',
@@ -181,7 +183,7 @@ export const report = {
     title: 'Méthode',
     days: {
       label: 'Décompte des jours.',
-      text: 'Un jour de migraine est un jour civil touché par une crise de migraine\u00a0; une crise non clôturée compte pour 72\u00a0h au plus. Les jours de céphalée y ajoutent les autres céphalées. Le type est déclaré par le patient. Seul un jour suivi peut être compté sans crise. Le tableau mensuel et l’agenda portent sur des mois entiers\u00a0: le premier peut commencer avant la période.',
+      text: 'Un jour de migraine est un jour civil touché par une crise de migraine\u00a0; une crise non clôturée compte pour 72\u00a0h au plus. Les jours de céphalée y ajoutent les autres céphalées. Le type est déclaré par le patient. Seul un jour suivi peut être compté sans crise.',
     },
     overuse: {
       label: 'Traitements.',

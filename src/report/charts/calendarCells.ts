@@ -1,6 +1,6 @@
 import type { DayHeadache, DayMark, ReportDay } from '../../domain/report/calendar';
 import { INTENSITY_BANDS } from '../../types/history';
-import { type Markup, markup } from '../markup';
+import { type Content, type Markup, markup } from '../markup';
 import { COLORS, type Shade, SHADES } from '../styles';
 
 export const CELL_WIDTH = 15;
@@ -14,8 +14,8 @@ export const MARK_SHAPES: Record<DayMark, Markup> = {
   injection: markup`<path d="M-2.5,0 H2.5 L0,5 Z" fill="${COLORS.navy}"/>`,
 };
 
-function renderBox(fill: string): Markup {
-  return markup`<rect width="${CELL_WIDTH}" height="${CELL_HEIGHT}" fill="${fill}" stroke="${COLORS.rule}" stroke-width="0.5"/>`;
+export function renderOutline(height: number): Markup {
+  return markup`<rect width="${CELL_WIDTH}" height="${height}" fill="none" stroke="${COLORS.outline}" stroke-width="0.4"/>`;
 }
 
 function renderIntensity(intensity: number | null, fill: string): Markup {
@@ -32,21 +32,22 @@ function getMigraineShade(intensity: number | null): Shade {
 function renderHeadache({ headacheType, intensity }: DayHeadache): Markup {
   if (headacheType === 'migraine') {
     const { fill, text } = getMigraineShade(intensity);
-    return markup`${renderBox(fill)}${renderIntensity(intensity, text)}`;
+    return markup`<rect width="${CELL_WIDTH}" height="${CELL_HEIGHT}" fill="${fill}"/>
+      ${renderIntensity(intensity, text)}`;
   }
-  return markup`${renderBox(COLORS.paper)}
+  return markup`
     <circle cx="${CELL_WIDTH / 2}" cy="${CELL_HEIGHT / 2}" r="5.6" fill="none" stroke="${COLORS.muted}" stroke-width="0.6"/>
     ${renderIntensity(intensity, COLORS.muted)}`;
 }
 
-/** Draws a day's box with its top left corner at the origin. */
+/** Draws a day's cell with its top left corner at the origin. */
 export function renderDayCell({
   headache,
   isTracked,
-}: Pick<ReportDay, 'headache' | 'isTracked'>): Markup {
+}: Pick<ReportDay, 'headache' | 'isTracked'>): Content {
   if (headache !== null) {
     return renderHeadache(headache);
   }
   const slash = markup`<path d="M0,${CELL_HEIGHT} L${CELL_WIDTH},0" stroke="${COLORS.muted}" stroke-width="0.4"/>`;
-  return markup`${renderBox(COLORS.paper)}${!isTracked && slash}`;
+  return !isTracked && slash;
 }

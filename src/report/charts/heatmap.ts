@@ -33,7 +33,7 @@ function renderZone({ id, path, anchor }: HeadZone, locationCounts: LocationCoun
   }
   const { fill, text } = SHADES_BY_LEVEL[level];
   return markup`<path data-zone="${id}" fill="${fill}" d="${path}"/>
-    <text x="${anchor.x}" y="${anchor.y + 5}" font-size="14" fill="${text}" stroke="none">${attackCount}</text>`;
+    <text x="${anchor.x}" y="${anchor.y + 4}" font-size="13" fill="${text}" stroke="none">${attackCount}</text>`;
 }
 
 function renderHeadView(

@@ -62,7 +62,7 @@ function renderEfficacy(data: ReportData, locale: ReportLocale): Markup {
     [
       {
         header: t('catalog.medicationClasses.triptan'),
-        widthPt: 150,
+        widthPt: 130,
         renderCell: ({ label }) => label,
       },
       {
@@ -77,6 +77,7 @@ function renderEfficacy(data: ReportData, locale: ReportLocale): Markup {
       })),
       {
         header: t('report.acute.reliefRatio'),
+        widthPt: 76,
         align: 'center',
         isStrong: true,
         renderCell: ({ reliefRatio }) => (reliefRatio === null ? null : formatPercent(reliefRatio)),

@@ -1,8 +1,17 @@
 import { getAttackDurationMin } from '../../domain/attacks/coverage';
+import { groupByKey } from '../../domain/collections';
+import { getMonth } from '../../domain/dates';
 import { getInstantDate } from '../../domain/instants';
 import { hasAura } from '../../domain/report/attackProfile';
 import type { AttackWithIntakes } from '../../domain/report/medicationUse';
-import { MISSING_VALUE, renderEmptyState, renderTable, type TableColumn } from '../elements';
+import { capitalizeText } from '../../i18n/formatter';
+import {
+  MISSING_VALUE,
+  renderEmptyState,
+  renderSubheading,
+  renderTable,
+  type TableColumn,
+} from '../elements';
 import { type Markup, markup } from '../markup';
 import type { ReportLocale } from '../reportLocale';
 
@@ -73,11 +82,19 @@ function listColumns(locale: ReportLocale): TableColumn<AttackWithIntakes>[] {
   ];
 }
 
+/** One section per month: WebKit keeps a section on one page, but may split a row of a long table. */
 export function renderAppendix(attacks: AttackWithIntakes[], locale: ReportLocale): Markup {
-  const { t } = locale;
-  const content =
-    attacks.length === 0
-      ? renderEmptyState(t('report.appendix.empty'))
-      : renderTable(listColumns(locale), attacks);
-  return markup`<div class="new-page dense"><h2>${t('report.appendix.title')}</h2>${content}</div>`;
+  const { t, formatMonth } = locale;
+  const columns = listColumns(locale);
+  const attacksByMonth = groupByKey(attacks, ({ startAt }) => getMonth(getInstantDate(startAt)));
+  const monthSections = [...attacksByMonth].map(
+    ([month, monthAttacks]) => markup`<section>
+      ${renderSubheading(capitalizeText(formatMonth(month)))}
+      ${renderTable(columns, monthAttacks)}
+    </section>`,
+  );
+  return markup`<div class="appendix dense">
+    <h2>${t('report.appendix.title')}</h2>
+    ${attacks.length === 0 ? renderEmptyState(t('report.appendix.empty')) : monthSections}
+  </div>`;
 }

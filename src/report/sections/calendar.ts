@@ -3,7 +3,13 @@ import { getMonth } from '../../domain/dates';
 import { DAY_MARKS, type DayMark, type ReportDay } from '../../domain/report/calendar';
 import type { ReportData } from '../../domain/report/reportData';
 import { capitalizeText } from '../../i18n/formatter';
-import { CELL_HEIGHT, CELL_WIDTH, MARK_SHAPES, renderDayCell } from '../charts/calendarCells';
+import {
+  CELL_HEIGHT,
+  CELL_WIDTH,
+  MARK_SHAPES,
+  renderDayCell,
+  renderOutline,
+} from '../charts/calendarCells';
 import { renderSection } from '../elements';
 import { type Content, type Markup, markup } from '../markup';
 import type { ReportLocale } from '../reportLocale';
@@ -12,7 +18,8 @@ import { COLORS } from '../styles';
 const COLUMN_COUNT = 31;
 const LABEL_WIDTH = 54;
 const HEADER_HEIGHT = 10;
-const ROW_HEIGHT = 22;
+const MARK_STRIP_HEIGHT = 8;
+const ROW_HEIGHT = CELL_HEIGHT + MARK_STRIP_HEIGHT + 2.5;
 const MARK_SPACING = 5.2;
 
 function renderTranslated(x: number, y: number, content: Content): Markup {
@@ -20,10 +27,10 @@ function renderTranslated(x: number, y: number, content: Content): Markup {
 }
 
 function renderMarks(marks: DayMark[]): Markup[] {
-  const spacing = Math.min(MARK_SPACING, (CELL_WIDTH + 1) / marks.length);
+  const spacing = Math.min(MARK_SPACING, CELL_WIDTH / marks.length);
   const firstX = (CELL_WIDTH - spacing * (marks.length - 1)) / 2;
   return marks.map((mark, index) =>
-    renderTranslated(firstX + index * spacing, CELL_HEIGHT + 1.3, MARK_SHAPES[mark]),
+    renderTranslated(firstX + index * spacing, CELL_HEIGHT + 1.5, MARK_SHAPES[mark]),
   );
 }
 
@@ -32,9 +39,10 @@ function renderMonthRow(label: string, days: ReportDay[]): Markup {
     renderTranslated(LABEL_WIDTH + index * CELL_WIDTH, 0, [
       renderDayCell(day),
       renderMarks(day.marks),
+      renderOutline(CELL_HEIGHT + MARK_STRIP_HEIGHT),
     ]),
   );
-  return markup`<text y="9.8" font-size="9.5" text-anchor="start">${label}</text>${cells}`;
+  return markup`<text y="13.5" font-size="9" text-anchor="start">${label}</text>${cells}`;
 }
 
 function renderGrid(days: ReportDay[], { t, formatMonth }: ReportLocale): Markup {
@@ -68,7 +76,7 @@ function renderLegend(days: ReportDay[], { t }: ReportLocale): Markup {
   ] as const;
   const cellItems = sampleDays.map(
     (day) => markup`<span>
-      <svg aria-hidden="true" width="12pt" height="10pt" viewBox="0 0 ${CELL_WIDTH} ${CELL_HEIGHT}" text-anchor="middle">${renderDayCell(day)}</svg>
+      <svg aria-hidden="true" width="12pt" height="10pt" viewBox="0 0 ${CELL_WIDTH} ${CELL_HEIGHT}" text-anchor="middle">${renderDayCell(day)}${renderOutline(CELL_HEIGHT)}</svg>
       ${t(`report.calendar.cells.${day.name}`)}
     </span>`,
   );

@@ -1,6 +1,5 @@
 import { groupByKey } from '../../domain/collections';
 import type { Evidence } from '../../domain/evidence/computeEvidence';
-import { countTableDays } from '../../domain/evidence/requirements';
 import type { ReportData } from '../../domain/report/reportData';
 import { getExposureLabel } from '../../i18n/analysisText';
 import { PLOT_WIDTH_PT, renderRatioAxis, renderRatioInterval } from '../charts/forestPlot';
@@ -136,21 +135,18 @@ export function renderEvidence(
   }
   const linkedEvidence = evidence.filter(isLinked);
   const untestedCount = evidence.filter(
-    ({ level, counts }) => level === 'insufficientData' && countTableDays(counts) > 0,
+    ({ level, range }) => level === 'insufficientData' && range !== null,
   ).length;
 
-  return [
-    renderSection(title, [
-      renderNote(t('report.evidence.scope', { dateRange: formatDateRange(evidenceRange) })),
-      linkedEvidence.length === 0
-        ? renderEmptyState(t('report.evidence.noLink'))
-        : renderFirstRows(linkedEvidence, MAX_LINKED_ROW_COUNT, renderLinkedTable, locale),
-      untestedCount > 0 && renderNote(t('report.evidence.untested', { count: untestedCount })),
-    ]),
-    evidence.some(({ level }) => level === 'none') &&
-      markup`<section class="dense continued">
-        ${renderSubheading(t('report.evidence.unlinked'))}
-        ${renderUnlinkedTables(evidence, locale)}
-      </section>`,
-  ];
+  return renderSection(title, [
+    renderNote(t('report.evidence.scope', { dateRange: formatDateRange(evidenceRange) })),
+    linkedEvidence.length === 0
+      ? renderEmptyState(t('report.evidence.noLink'))
+      : renderFirstRows(linkedEvidence, MAX_LINKED_ROW_COUNT, renderLinkedTable, locale),
+    evidence.some(({ level }) => level === 'none') && [
+      renderSubheading(t('report.evidence.unlinked')),
+      markup`<div class="dense">${renderUnlinkedTables(evidence, locale)}</div>`,
+    ],
+    untestedCount > 0 && renderNote(t('report.evidence.untested', { count: untestedCount })),
+  ]);
 }

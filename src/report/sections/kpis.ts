@@ -1,3 +1,4 @@
+import { getKnownCount } from '../../domain/report/knownCount';
 import type { ReportData } from '../../domain/report/reportData';
 import { renderKeyFigures } from '../elements';
 import { type Markup, markup } from '../markup';
@@ -8,12 +9,14 @@ const KPI_NAMES = [
   'headacheDayCount',
   'attackCount',
   'attackFreeDayCount',
-  'stoppedDayCount',
   'acuteMedicationDayCount',
   'mohDayCount',
 ] as const;
 
 export function renderKpis({ kpis }: ReportData, { t }: ReportLocale): Markup {
-  const figures = KPI_NAMES.map((name) => ({ value: kpis[name], label: t(`report.kpis.${name}`) }));
+  const figures = KPI_NAMES.map((name) => ({
+    value: getKnownCount(kpis, kpis[name]),
+    label: t(`report.kpis.${name}`),
+  }));
   return markup`<section>${renderKeyFigures(figures)}</section>`;
 }

@@ -4,6 +4,7 @@ import {
   OVERUSE_THRESHOLD_DAYS,
   type OveruseGroup,
 } from '../../domain/overuse/summary';
+import { getKnownCount } from '../../domain/report/knownCount';
 import type { ReportData } from '../../domain/report/reportData';
 import { capitalizeText } from '../../i18n/formatter';
 import { renderNote, renderSection, renderTable, type TableColumn } from '../elements';
@@ -19,11 +20,6 @@ const DAY_COUNT_NAMES = [
 
 /** The other groups get a column only if they were used. */
 const PERMANENT_GROUPS: OveruseGroup[] = ['triptan', 'simpleAnalgesic', 'multipleClasses'];
-
-/** In a month without a tracked day, 0 would claim that nothing happened. */
-function getKnownCount(month: MonthSummary, count: number): number | null {
-  return month.trackedDayCount === 0 && count === 0 ? null : count;
-}
 
 /** The threshold of `multipleClasses` applies to the total, so its column is the total. */
 function renderMedicationDays(month: MonthSummary, group: OveruseGroup): Content {
@@ -74,12 +70,25 @@ function listColumns(months: MonthSummary[], locale: ReportLocale): TableColumn<
   ];
 }
 
-export function renderMonths({ months }: ReportData, locale: ReportLocale): Markup {
+function renderOveruseNote(months: MonthSummary[], { t }: ReportLocale): Content {
+  return months.some(({ overuse }) => overuse.groupsAtThreshold.length > 0)
+    ? markup`<b class="overuse">!</b> ${t('report.months.overuseNote')}`
+    : t('report.months.noOveruseNote');
+}
+
+export function renderMonths({ months, period }: ReportData, locale: ReportLocale): Markup {
   const { t } = locale;
-  return renderSection(t('report.months.title'), [
-    markup`<div class="content-sized">${renderTable(listColumns(months, locale), months)}</div>`,
-    renderNote(
-      markup`* ${t('report.months.partialNote')} <b class="overuse">!</b> ${t('report.months.overuseNote')}`,
-    ),
-  ]);
+  const startsBeforePeriod = months.some(({ range }) => range.startDate < period.startDate);
+  const subtitle = startsBeforePeriod && markup` <small>${t('report.months.wholeMonths')}</small>`;
+
+  return renderSection(
+    [t('report.months.title'), subtitle],
+    [
+      markup`<div class="content-sized">${renderTable(listColumns(months, locale), months)}</div>`,
+      renderNote([
+        months.some(({ isPartial }) => isPartial) && `* ${t('report.months.partialNote')} `,
+        renderOveruseNote(months, locale),
+      ]),
+    ],
+  );
 }
