@@ -3,19 +3,14 @@ import { runStartRequestJobs } from '../../../services/surfaces/runStartRequestJ
 
 const TAP_TIME = '2026-06-30T12:00:00+02:00';
 
-async function handleTap(now = '2026-06-30T15:00:00+02:00') {
-  const dependencies = await createTestDependencies({ now });
+async function handleTap(dependencies) {
   dependencies.surfaces.sendStartRequest({ id: 'tap-1', requestedAt: TAP_TIME, source: 'widget' });
   await runStartRequestJobs(dependencies);
   return dependencies;
 }
 
-async function readSnapshotPressure(dependencies) {
-  return (await readStoredJournal(dependencies)).contextSnapshots[0].pressureHpa;
-}
-
 it('schedules the reminder 24 h after the tap', async () => {
-  const { notifications } = await handleTap();
+  const { notifications } = await handleTap(await createTestDependencies());
 
   expect(await notifications.getScheduledReminders()).toMatchObject([
     {
@@ -27,7 +22,7 @@ it('schedules the reminder 24 h after the tap', async () => {
 });
 
 it('publishes the start time and the handled id, and nothing else', async () => {
-  const { surfaces } = await handleTap();
+  const { surfaces } = await handleTap(await createTestDependencies());
 
   expect(surfaces.getPublishedState()).toEqual({
     openAttackStartMs: Date.parse(TAP_TIME),
@@ -43,10 +38,16 @@ it('publishes no start time without an open attack', async () => {
   expect(dependencies.surfaces.getPublishedState().openAttackStartMs).toBeNull();
 });
 
-it('captures the pressure at the time of the tap, however late the ingestion', async () => {
-  const expectedPressureHpa = await readSnapshotPressure(await handleTap(TAP_TIME));
+it('captures the pressure at the time of the tap, not of the ingestion', async () => {
+  const now = '2026-06-30T15:00:00+02:00';
+  const dependencies = await createTestDependencies({ now });
+  dependencies.weather.scriptSamples({
+    [TAP_TIME]: { pressureHpa: 1002 },
+    [now]: { pressureHpa: 1020 },
+  });
 
-  const pressureHpa = await readSnapshotPressure(await handleTap('2026-06-30T23:00:00+02:00'));
+  await handleTap(dependencies);
 
-  expect(pressureHpa).toBeCloseTo(expectedPressureHpa);
+  const { contextSnapshots } = await readStoredJournal(dependencies);
+  expect(contextSnapshots).toMatchObject([{ pressureHpa: 1002 }]);
 });
