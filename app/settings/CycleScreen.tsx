@@ -22,7 +22,7 @@ export function CycleScreen(): ReactNode {
   const save = useAction(saveCycleSettings, { successMessage: t('common.saved') });
   const saveButton = (
     <Button
-      label={t('common.save')}
+      label={t(save.isRunning ? 'cycle.saving' : 'common.save')}
       isDisabled={save.isRunning}
       onPress={() => save.runAction(draft)}
     />

@@ -21,7 +21,8 @@ export function useContextFormatter(): ContextFormatter {
   function formatMeasurement(field: ContextField, value: number): string {
     switch (field) {
       case 'pressureHpa':
-        return formatQuantity(value, 'hPa');
+        // Forecasts write pressure without a thousands separator.
+        return t('context.units.hPa', { value: Math.round(value) });
       case 'pressureDelta3h':
       case 'pressureDelta6h':
       case 'pressureDelta12h':

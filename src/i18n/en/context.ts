@@ -27,7 +27,7 @@ export const context = {
       weatherFinal:
         'Accalmie could not get it in time, or does not know where you were when this attack began.',
       healthPending:
-        'Allow access to {{storeName}}, and check that your watch or sleep app saves this data there. It is added when it arrives.',
+        'This is added when it arrives from {{storeName}}. If it does not, check that Accalmie has access and that your watch records it.',
       healthFinal: 'Data is no longer added to an attack that is more than 90 days old.',
       noPeriodStart: 'Add the first day of the cycle in which this attack began.',
     },

@@ -4,6 +4,7 @@ export const cycle = {
     message: 'Accalmie can check whether your attacks follow a cycle. You can change this later.',
   },
   mode: 'Cycle mode',
+  saving: 'Updating your journal…',
   modes: {
     health: {
       label: 'Menstrual cycle',

@@ -28,7 +28,7 @@ export const context = {
       weatherFinal:
         'Accalmie n’a pas reçu ces données à temps, ou ne sait pas où vous étiez au début de cette crise.',
       healthPending:
-        'Autorisez l’accès à {{storeName}} et vérifiez que votre montre ou votre app de sommeil y enregistre ces données. Elles seront ajoutées à leur arrivée.',
+        'Ces données sont ajoutées dès leur arrivée dans {{storeName}}. Sinon, vérifiez qu’Accalmie y a accès et que votre montre les mesure.',
       healthFinal: 'Les données ne sont plus ajoutées à une crise de plus de 90\u00a0jours.',
       noPeriodStart: 'Ajoutez le premier jour du cycle pendant lequel cette crise a commencé.',
     },

@@ -4,6 +4,7 @@ export const cycle = {
     message: 'Accalmie peut vérifier si vos crises suivent un cycle. Ce choix reste modifiable.',
   },
   mode: 'Mode de suivi',
+  saving: 'Mise à jour de l’agenda…',
   modes: {
     health: {
       label: 'Cycle menstruel',
