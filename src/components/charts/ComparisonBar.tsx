@@ -25,7 +25,7 @@ export function ComparisonBar({
   return (
     <Column accessible role="group" aria-label={t('format.labelValue', { label, value })} gap="xs">
       <Row gap="md" style={styles.text}>
-        <AppText variant="small" style={styles.label}>
+        <AppText variant="small" color="mutedText" style={styles.label}>
           {label}
         </AppText>
         <AppText variant="heading" color={isHighlighted ? 'accentText' : 'text'}>

@@ -24,7 +24,7 @@ interface TableCellsProps {
 
 function TableCells({ cells, isHeader = false }: TableCellsProps): ReactNode {
   return (
-    <Row aria-hidden={isHeader}>
+    <Row aria-hidden={isHeader} style={isHeader && styles.headerRow}>
       {cells.map((cell, columnIndex) => (
         <AppText
           key={columnIndex}
@@ -82,6 +82,7 @@ export function DataTable({ headers, rows }: TableData): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  headerRow: { alignItems: 'flex-end' },
   nameCell: { flex: 3 },
   valueCell: { flex: 2 },
 });

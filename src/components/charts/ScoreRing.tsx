@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 const GRADIENT_END_ALPHA = '99';
 
 const SIZES = {
-  compact: { diameter: 76, strokeWidth: 7, variant: 'heading' },
+  compact: { diameter: 76, strokeWidth: 7, variant: 'body' },
   large: { diameter: 140, strokeWidth: 10, variant: 'display' },
 } as const;
 
@@ -52,7 +52,7 @@ export function ScoreRing({ ratio, color, size }: ScoreRingProps): ReactNode {
           <Circle {...rim} stroke={colors.divider} strokeWidth={strokeWidth} />
         </G>
       </Svg>
-      <AppText variant={variant} maxFontSizeMultiplier={1.1}>
+      <AppText variant={variant} isStrong maxFontSizeMultiplier={1.1}>
         {formatPercent(ratio)}
       </AppText>
     </View>

@@ -7,6 +7,9 @@ import { computeMean, computeMedian } from '../statistics/descriptive';
 
 const DAYS_PER_WEEK = 7;
 
+/** The CSV import gives one of these start times to a row that has none. */
+const IMPORT_DEFAULT_TIMES = ['00:00', '12:00'];
+
 /** `startTime` is inclusive and `endTime` exclusive. */
 const DAY_PARTS = [
   { name: 'night', startTime: '00:00', endTime: '06:00' },
@@ -36,6 +39,8 @@ export interface AttackSeverity {
 
 export interface OnsetCounts {
   byDayPart: (DayPart & { onsetCount: number })[];
+  /** Imported attacks that `byDayPart` omits, because their start time may be a default. */
+  untimedCount: number;
   /** Monday first. */
   byWeekday: number[];
 }
@@ -72,9 +77,13 @@ export function countLocations(attacks: Attack[]): LocationCounts {
   return locationCounts;
 }
 
-/** Uses the wall time of the place where each attack began. */
+function hasStartTime({ source, startAt }: Attack): boolean {
+  return source !== 'import' || !IMPORT_DEFAULT_TIMES.includes(getInstantTime(startAt));
+}
+
+/** Uses each attack's own UTC offset. */
 export function countOnsets(attacks: Attack[]): OnsetCounts {
-  const times = attacks.map(({ startAt }) => getInstantTime(startAt));
+  const times = attacks.filter(hasStartTime).map(({ startAt }) => getInstantTime(startAt));
   const weekdayIndexes = attacks.map(({ startAt }) => getWeekdayIndex(getInstantDate(startAt)));
   return {
     byDayPart: DAY_PARTS.map((dayPart) => ({
@@ -82,6 +91,7 @@ export function countOnsets(attacks: Attack[]): OnsetCounts {
       onsetCount: times.filter((time) => time >= dayPart.startTime && time < dayPart.endTime)
         .length,
     })),
+    untimedCount: attacks.length - times.length,
     byWeekday: Array.from(
       { length: DAYS_PER_WEEK },
       (_, weekdayIndex) => weekdayIndexes.filter((index) => index === weekdayIndex).length,

@@ -14,9 +14,6 @@ import type { DailySeries, TimelineDay } from './timeline';
 /** `cycleDay` wraps around, so it is not a factor; `cyclePhase` gives one factor per phase. */
 const factorFieldSchema = contextValuesSchema.keyof().exclude(['cycleDay', 'cyclePhase']);
 
-/** iOS reports SDNN and Android RMSSD. Their values are not comparable. */
-export const HRV_FIELDS = ['hrvSdnnMs', 'hrvRmssdMs'] as const;
-
 export type FactorField = Exclude<ContextField, 'cycleDay' | 'cyclePhase'>;
 
 interface HabitFactor {

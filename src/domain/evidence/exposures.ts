@@ -1,5 +1,6 @@
 import { MALE_CYCLE_PHASES } from '../../types/context';
-import { type FactorField, type FactorSeries, HRV_FIELDS } from '../analysis/factors';
+import type { FactorField, FactorSeries } from '../analysis/factors';
+import { HRV_FIELDS } from '../context/fields';
 import type { QuintileSide } from '../statistics/quintile';
 
 const PRESSURE_CHANGE_THRESHOLD_HPA = 6;
@@ -49,7 +50,7 @@ const CONTEXT_EXPOSURES = [
   ['longSleep', 'sleep', PREVIOUS_DAY, 'highest', 'sleepMin'],
   ['lowSleepEfficiency', 'sleep', PREVIOUS_DAY, 'lowest', 'sleepEfficiency'],
   ['irregularWakeTime', 'sleep', PREVIOUS_DAY, 'highest', 'wakeTimeSdMin'],
-  ['lowHrv', 'physiology', PREVIOUS_DAY, 'lowest', ...HRV_FIELDS],
+  ['lowHrv', 'physiology', PREVIOUS_DAY, 'lowest', ...Object.values(HRV_FIELDS)],
   ['highRestingHr', 'physiology', PREVIOUS_DAY, 'highest', 'restingHr'],
   ['highWristTemp', 'physiology', PREVIOUS_DAY, 'highest', 'wristTempDeltaC'],
   ['highActivity', 'activity', PREVIOUS_DAY, 'highest', 'activeKcal24h'],

@@ -11,10 +11,14 @@ export interface Requirement {
   minCount: number;
 }
 
+export function countTableDays({ exposedCount, unexposedCount }: ContingencyTable): number {
+  return exposedCount + unexposedCount;
+}
+
 /** Returns the first requirement that `table` does not meet, or null if it can be tested. */
 export function findUnmetRequirement(table: ContingencyTable): Requirement | null {
   const counts = {
-    days: table.exposedCount + table.unexposedCount,
+    days: countTableDays(table),
     onsets: table.exposedCaseCount + table.unexposedCaseCount,
     exposedDays: table.exposedCount,
     unexposedDays: table.unexposedCount,

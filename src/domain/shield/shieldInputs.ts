@@ -2,9 +2,10 @@ import type { DailyContext } from '../../types/context';
 import type { Journal } from '../../types/journal';
 import type { CalendarDate, DateRange, Instant } from '../../types/primitives';
 import { computeCorrelation, MIN_NOTABLE_R } from '../analysis/correlations';
-import { buildHabitSeries, HRV_FIELDS } from '../analysis/factors';
+import { buildHabitSeries } from '../analysis/factors';
 import { buildTimeline, isMigraine, selectTrackedDays } from '../analysis/timeline';
 import { collectAttackDates } from '../attacks/coverage';
+import { HRV_FIELDS } from '../context/fields';
 import { addDays, getTrailingRange, isDateInRange } from '../dates';
 import { isPressureDrop, isShortSleep } from '../evidence/exposures';
 import { computeMean, computeStandardDeviation } from '../statistics/descriptive';
@@ -55,7 +56,7 @@ function evaluateHrv(
   todayContext: DailyContext | undefined,
   baselineContexts: DailyContext[],
 ): ShieldInput {
-  for (const field of HRV_FIELDS) {
+  for (const field of Object.values(HRV_FIELDS)) {
     const value = todayContext?.[field] ?? null;
     const baseline = baselineContexts.flatMap((context) => context[field] ?? []);
     if (value !== null && baseline.length >= MIN_HRV_BASELINE_VALUE_COUNT) {

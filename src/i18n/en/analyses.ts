@@ -20,8 +20,6 @@ export const analyses = {
     triptanEfficacy_other: 'Triptan efficacy: good or pain-free, out of {{count}} rated attacks',
     trackedDays_one: '{{count}} tracked day.',
     trackedDays_other: '{{count}} tracked days.',
-    mohDefinition:
-      'MOH (medication-overuse headache) days are your triptan days, plus the days of any other painkiller that reached its monthly limit.',
   },
   months: {
     title: 'Month by month',
@@ -39,6 +37,8 @@ export const analyses = {
     timeOfDay: { title: 'Time of onset', header: 'Time of day' },
     weekday: { title: 'Day of onset', header: 'Day' },
     dayParts: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+    untimed_one: '{{count}} imported attack without a known start time is left out.',
+    untimed_other: '{{count}} imported attacks without a known start time are left out.',
     dayPartFrom: '{{name}}, from {{time}}',
   },
   correlations: {

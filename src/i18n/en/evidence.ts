@@ -10,7 +10,7 @@ export const evidence = {
   },
   unknownOrder: 'The order of events within the day is unknown.',
   possibleNote: 'This may still be chance.',
-  datesAnalysed: 'Dates analysed: {{range}}.',
+  datesAnalysed: 'Analysed from {{startDate}} to {{endDate}}.',
   factor: 'Factor',
   exposedDays: 'These days',
   otherDays: 'Other days',
@@ -160,12 +160,12 @@ export const evidence = {
     },
     habitSameDay: {
       label: '{{habitName}}, the same day',
-      definition: 'A habit that you answered Yes',
+      definition: 'One of your habits',
       days: 'days with “{{habitName}}”',
     },
     habitPreviousDay: {
       label: '{{habitName}}, the day before',
-      definition: 'A habit that you answered Yes',
+      definition: 'One of your habits',
       days: 'days after “{{habitName}}”',
     },
   },

@@ -22,8 +22,6 @@ export const analyses = {
       'Efficacité du triptan\u00a0: bonne ou complète, sur {{count}} crises évaluées',
     trackedDays_one: '{{count}} jour suivi.',
     trackedDays_other: '{{count}} jours suivis.',
-    mohDefinition:
-      'Les jours CAM (céphalée par abus médicamenteux) sont vos jours de triptan, plus ceux de tout autre antalgique ayant atteint son seuil mensuel.',
   },
   months: {
     title: 'Mois par mois',
@@ -42,6 +40,8 @@ export const analyses = {
     timeOfDay: { title: 'Heure de début', header: 'Moment' },
     weekday: { title: 'Jour de début', header: 'Jour' },
     dayParts: { night: 'Nuit', morning: 'Matin', afternoon: 'Après-midi', evening: 'Soir' },
+    untimed_one: '{{count}} crise importée sans heure de début connue n’est pas comptée.',
+    untimed_other: '{{count}} crises importées sans heure de début connue ne sont pas comptées.',
     dayPartFrom: '{{name}}, dès {{time}}',
   },
   correlations: {

@@ -10,7 +10,7 @@ export const evidence = {
   },
   unknownOrder: 'L’ordre des événements dans la journée est inconnu.',
   possibleNote: 'Il peut encore s’agir d’un hasard.',
-  datesAnalysed: 'Dates analysées\u00a0: {{range}}.',
+  datesAnalysed: 'Analysé du {{startDate}} au {{endDate}}.',
   factor: 'Facteur',
   exposedDays: 'Ces jours-là',
   otherDays: 'Autres jours',
@@ -160,12 +160,12 @@ export const evidence = {
     },
     habitSameDay: {
       label: '{{habitName}}, le jour même',
-      definition: 'Habitude à laquelle vous avez répondu Oui',
+      definition: 'Une de vos habitudes',
       days: 'jours avec «\u00a0{{habitName}}\u00a0»',
     },
     habitPreviousDay: {
       label: '{{habitName}}, la veille',
-      definition: 'Habitude à laquelle vous avez répondu Oui',
+      definition: 'Une de vos habitudes',
       days: 'jours suivant «\u00a0{{habitName}}\u00a0»',
     },
   },

@@ -14,7 +14,6 @@ import { AppText } from '../../common/AppText';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
-import { HintText } from '../../common/HintText';
 import { Icon, type IconName } from '../../common/Icon';
 import { Row } from '../../common/Row';
 import { Footnote } from '../Footnote';
@@ -41,7 +40,11 @@ export function EvidenceCard({ evidence }: EvidenceCardProps): ReactNode {
   const { exposedRisk, unexposedRisk } = computeRisks(counts);
   const isSupported = level === 'supported';
   const notes = [
-    range && t('evidence.datesAnalysed', { range: formatter.formatDateRange(range) }),
+    range &&
+      t('evidence.datesAnalysed', {
+        startDate: formatter.formatDate(range.startDate),
+        endDate: formatter.formatDate(range.endDate),
+      }),
     !isSupported && t('evidence.possibleNote'),
     isEventOrderUnknown(evidence) && t('evidence.unknownOrder'),
   ];
@@ -66,6 +69,7 @@ export function EvidenceCard({ evidence }: EvidenceCardProps): ReactNode {
           icon={isSupported ? 'link' : 'help-circle-outline'}
         />
       </Row>
+      <AppText variant="small">{formatEvidenceSentence(t, formatter, evidence)}</AppText>
       <ComparisonBar
         label={capitalizeText(t(`evidence.exposures.${kind}.days`, { habitName }))}
         value={formatter.formatPercent(exposedRisk)}
@@ -77,7 +81,6 @@ export function EvidenceCard({ evidence }: EvidenceCardProps): ReactNode {
         value={formatter.formatPercent(unexposedRisk)}
         ratio={unexposedRisk}
       />
-      <HintText>{formatEvidenceSentence(t, formatter, evidence)}</HintText>
       <Footnote>{notes.filter(Boolean).join(' ')}</Footnote>
     </Card>
   );

@@ -7,6 +7,7 @@ interface AttackCountCardProps {
   title: string;
   categoryHeader: string;
   categories: { label: string; count: number }[];
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -15,6 +16,7 @@ export function AttackCountCard({
   title,
   categoryHeader,
   categories,
+  footer,
   children,
 }: AttackCountCardProps): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ export function AttackCountCard({
         headers: [categoryHeader, t('analyses.kpis.attacks')],
         rows: categories.map(({ label, count }) => [label, String(count)]),
       }}
+      footer={footer}
     >
       {children}
     </ChartCard>

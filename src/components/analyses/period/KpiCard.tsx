@@ -40,8 +40,7 @@ export function KpiCard({ period, kpis }: Pick<Analysis, 'period' | 'kpis'>): Re
     <Card title={formatDateRange(period)}>
       <StatGrid stats={stats} />
       <Footnote>
-        {t('analyses.kpis.trackedDays', { count: kpis.trackedDayCount })}{' '}
-        {t('analyses.kpis.mohDefinition')}
+        {t('analyses.kpis.trackedDays', { count: kpis.trackedDayCount })} {t('overuse.mohHint')}
       </Footnote>
     </Card>
   );

@@ -5,6 +5,7 @@ import { addDays } from '../../../domain/dates';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { capitalizeText } from '../../../i18n/formatter';
 import { CountBarChart } from '../../charts/CountBarChart';
+import { Footnote } from '../Footnote';
 import { AttackCountCard } from './AttackCountCard';
 
 /** Any Monday gives the weekday names. */
@@ -29,17 +30,22 @@ export function OnsetCards({ onsets }: Pick<Analysis, 'onsets'>): ReactNode {
     return { label, shortLabel: formatDate(date, 'weekdayShort'), count };
   });
 
+  const untimedNote = onsets.untimedCount > 0 && (
+    <Footnote>{t('analyses.onsets.untimed', { count: onsets.untimedCount })}</Footnote>
+  );
+
   const charts = [
-    { name: 'timeOfDay', categories: dayParts },
-    { name: 'weekday', categories: weekdays },
+    { name: 'timeOfDay', categories: dayParts, footer: untimedNote },
+    { name: 'weekday', categories: weekdays, footer: null },
   ] as const;
 
-  return charts.map(({ name, categories }) => (
+  return charts.map(({ name, categories, footer }) => (
     <AttackCountCard
       key={name}
       title={t(`analyses.onsets.${name}.title`)}
       categoryHeader={t(`analyses.onsets.${name}.header`)}
       categories={categories}
+      footer={footer}
     >
       <CountBarChart
         labels={categories.map(({ shortLabel }) => shortLabel)}
