@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getEarlierDate, getMonth, getMonthRange } from '../../domain/dates';
+import { getEarlierDate, getMonth } from '../../domain/dates';
 import { listScheduledDoses, type ScheduledDose } from '../../domain/treatments/doses';
 import type { PreventiveTreatment } from '../../domain/treatments/schedules';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -10,12 +10,12 @@ import { capitalizeText } from '../../i18n/formatter';
 import { loadMonthDoses } from '../../services/treatments/preventives';
 import type { CalendarDate } from '../../types/primitives';
 import { AppText } from '../common/AppText';
-import { CalendarDay, type DayMark } from '../common/CalendarDay';
+import type { DayMark } from '../common/CalendarDay';
 import { CalendarLegend } from '../common/CalendarLegend';
 import { Card } from '../common/Card';
+import { DayPickerCalendar } from '../common/DayPickerCalendar';
 import { Divider } from '../common/Divider';
 import { HintText } from '../common/HintText';
-import { MonthCalendar } from '../common/MonthCalendar';
 import { QueryView } from '../common/QueryView';
 import { TONES } from '../common/tones';
 import { DoseChecklist } from './DoseChecklist';
@@ -56,21 +56,7 @@ export function DoseCalendar({ treatment }: DoseCalendarProps): ReactNode {
   const selectedDoses = listDoses(selectedDate);
   return (
     <Card>
-      <MonthCalendar
-        month={getMonth(selectedDate)}
-        maximumMonth={getMonth(today)}
-        onMonthChange={(month) =>
-          setSelectedDate(getEarlierDate(getMonthRange(month).endDate, today))
-        }
-        renderDay={(date) => (
-          <CalendarDay
-            date={date}
-            mark={findMark(date)}
-            isSelected={date === selectedDate}
-            onPress={date <= today ? () => setSelectedDate(date) : undefined}
-          />
-        )}
-      />
+      <DayPickerCalendar value={selectedDate} findMark={findMark} onChange={setSelectedDate} />
       <CalendarLegend marks={Object.values(marks)} />
       <Divider />
       <AppText role="heading" variant="small" isStrong>

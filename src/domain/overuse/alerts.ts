@@ -9,7 +9,7 @@ const APPROACH_MARGIN_DAYS = 2;
 
 export const OVERUSE_PERIODS = ['month', 'last30Days'] as const;
 
-export type OverusePeriod = (typeof OVERUSE_PERIODS)[number];
+type OverusePeriod = (typeof OVERUSE_PERIODS)[number];
 export type OveruseByPeriod = Record<OverusePeriod, OveruseSummary>;
 export type OveruseLevel = 'reached' | 'approaching';
 

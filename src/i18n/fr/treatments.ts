@@ -62,7 +62,7 @@ export const treatments = {
     classMissing: 'Choisissez une classe.',
     medicationMissing: 'Choisissez un médicament.',
     acuteMedication:
-      'C’est un traitement de crise. Notez-le comme une prise, pour que ses jours soient comptés.',
+      'C’est un traitement de crise. Passez par «\u00a0Noter une prise\u00a0», pour que ses jours soient comptés.',
     inFuture: 'Ce moment ne peut pas être dans le futur.',
     endBeforeStart: 'Le dernier jour ne peut pas précéder le premier.',
     notAfterPrevious: 'Choisissez un jour après le début de la posologie précédente.',

@@ -1,8 +1,10 @@
 import { listAttacksOverlapping } from '../../data/attackRepository';
 import { listIntakes } from '../../data/intakeRepository';
 import { listMedications } from '../../data/medicationRepository';
-import { getEarlierDate, getMonth, getTrailingRange, isDateInRange } from '../../domain/dates';
-import { getInstantDate, getToday } from '../../domain/instants';
+import { selectAttacksStartingIn } from '../../domain/analysis/frequency';
+import { isMigraine } from '../../domain/analysis/timeline';
+import { getEarlierDate, getMonth, getTrailingRange } from '../../domain/dates';
+import { getToday } from '../../domain/instants';
 import type { OveruseByPeriod } from '../../domain/overuse/alerts';
 import { computeOveruse } from '../../domain/overuse/summary';
 import type { SqlConnection } from '../../types/database';
@@ -41,10 +43,8 @@ export function loadMonthCard({ database, clock }: Dependencies): Promise<MonthC
   const today = getToday(clock);
   const month = getMonthToDateRange(today);
   return database.runQuery(async (connection) => {
-    const migraines = (await listAttacksOverlapping(connection, month)).filter(
-      ({ headacheType, startAt }) =>
-        headacheType === 'migraine' && isDateInRange(getInstantDate(startAt), month),
-    );
+    const attacks = await listAttacksOverlapping(connection, month);
+    const migraines = selectAttacksStartingIn(attacks, month).filter(isMigraine);
     return { attackCount: migraines.length, overuse: await readOveruse(connection, today) };
   });
 }
