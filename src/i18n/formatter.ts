@@ -22,6 +22,7 @@ const DATE_PATTERNS = {
   medium: 'd MMM yyyy',
   weekdayDayMonth: 'EEE d MMM',
   dayMonth: 'd MMM',
+  day: 'd',
   weekday: 'EEEE',
   weekdayShort: 'EEE',
   weekdayNarrow: 'EEEEE',

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { JobName } from '../services/jobs/runJobs';
 
-export type FailureSource = JobName | 'flags';
+export type FailureSource = JobName | 'flags' | 'backgroundTask';
 
 /** The latest error of each operation that runs without the user. Home shows them. */
 export const useFailureStore = create<Partial<Record<FailureSource, Error | null>>>(() => ({}));

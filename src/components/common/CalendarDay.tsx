@@ -42,7 +42,7 @@ export function CalendarDay({ date, mark, isSelected, onPress }: CalendarDayProp
       ]}
     >
       <AppText variant="small" isStrong={isToday} color={mark?.color} maxFontSizeMultiplier={1.5}>
-        {Number(date.slice(8))}
+        {formatDate(date, 'day')}
       </AppText>
       <View style={styles.mark}>
         {mark && <Icon name={mark.icon} size={12} color={mark.color} />}

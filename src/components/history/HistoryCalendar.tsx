@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAttackDateRange } from '../../domain/attacks/coverage';
-import { getEarlierDate, getMonth, getMonthRange, isDateInRange } from '../../domain/dates';
+import { getMonth, isDateInRange } from '../../domain/dates';
 import { getInstantDate } from '../../domain/instants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -11,11 +11,11 @@ import { type HistoryItem, loadHistoryMonth } from '../../services/history/loadH
 import type { HistoryCriteria } from '../../types/history';
 import type { CalendarDate } from '../../types/primitives';
 import { Button } from '../common/Button';
-import { CalendarDay, type DayMark } from '../common/CalendarDay';
+import type { DayMark } from '../common/CalendarDay';
 import { CalendarLegend } from '../common/CalendarLegend';
 import { Card } from '../common/Card';
+import { DayPickerCalendar } from '../common/DayPickerCalendar';
 import { HintText } from '../common/HintText';
-import { MonthCalendar } from '../common/MonthCalendar';
 import { QueryView } from '../common/QueryView';
 import { SectionHeader } from '../common/SectionHeader';
 import { TONES } from '../common/tones';
@@ -60,21 +60,7 @@ export function HistoryCalendar({ criteria }: HistoryCalendarProps): ReactNode {
   return (
     <>
       <Card>
-        <MonthCalendar
-          month={getMonth(selectedDate)}
-          maximumMonth={getMonth(today)}
-          onMonthChange={(month) =>
-            setSelectedDate(getEarlierDate(getMonthRange(month).endDate, today))
-          }
-          renderDay={(date) => (
-            <CalendarDay
-              date={date}
-              mark={findMark(date)}
-              isSelected={date === selectedDate}
-              onPress={date <= today ? () => setSelectedDate(date) : undefined}
-            />
-          )}
-        />
+        <DayPickerCalendar value={selectedDate} findMark={findMark} onChange={setSelectedDate} />
         <CalendarLegend marks={marks} />
       </Card>
       <SectionHeader title={formatDate(selectedDate, 'full')} />
