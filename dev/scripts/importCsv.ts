@@ -4,6 +4,11 @@ import { parseArgs } from 'node:util';
 import { readJournal } from '../../src/data/journalRepository';
 import { readCsvTable } from '../../src/domain/csvImport/csvTable';
 import type { FormatQuestions } from '../../src/domain/csvImport/formats';
+import {
+  addMedicationAnswer,
+  getMedicationAnswer,
+  type MedicationAnswers,
+} from '../../src/domain/csvImport/medicationRecords';
 import { getTranslator } from '../../src/i18n';
 import { type ImportPreview, previewImport } from '../../src/services/csvImport/previewImport';
 import { saveImport } from '../../src/services/csvImport/saveImport';
@@ -13,7 +18,6 @@ import {
   DATE_ORDERS,
   DURATION_UNITS,
   MEDICATION_ANSWERS,
-  type MedicationAnswer,
 } from '../../src/types/csvImport';
 import { createNodeDependencies } from '../node/createNodeDependencies';
 import { runScript } from './runScript';
@@ -34,13 +38,18 @@ function parseChoice<Choice extends string>(
   return choice;
 }
 
-function parseMedicationAnswer(argument: string): [string, MedicationAnswer] {
-  const separatorIndex = argument.lastIndexOf('=');
-  const answer = argument.slice(separatorIndex + 1);
-  return [
-    argument.slice(0, separatorIndex),
-    parseChoice('medication-class', answer, MEDICATION_ANSWERS),
-  ];
+function parseMedicationAnswers(assignments: string[]): MedicationAnswers {
+  let answers: MedicationAnswers = new Map();
+  for (const assignment of assignments) {
+    const separatorIndex = assignment.lastIndexOf('=');
+    const answer = parseChoice(
+      'medication-class',
+      assignment.slice(separatorIndex + 1),
+      MEDICATION_ANSWERS,
+    );
+    answers = addMedicationAnswer(answers, assignment.slice(0, separatorIndex), answer);
+  }
+  return answers;
 }
 
 function parseFormatAnswers(dateOrder?: string, durationUnit?: string): Partial<CellFormats> {
@@ -102,7 +111,7 @@ async function main(): Promise<void> {
     throw new Error(USAGE);
   }
   const formatAnswers = parseFormatAnswers(values['date-order'], values['duration-unit']);
-  const medicationAnswers = new Map(values['medication-class'].map(parseMedicationAnswer));
+  const medicationAnswers = parseMedicationAnswers(values['medication-class']);
 
   const table = readCsvTable(await readFile(filePath));
   if (!table.columns.some(({ field }) => field === 'start')) {
@@ -125,7 +134,7 @@ async function main(): Promise<void> {
     throw new Error('no row holds an attack that can be imported');
   }
   const unansweredNames = preview.unknownMedicationNames.filter(
-    (name) => !medicationAnswers.has(name),
+    (name) => !getMedicationAnswer(medicationAnswers, name),
   );
   if (unansweredNames.length > 0) {
     throw new Error(

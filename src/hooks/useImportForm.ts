@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MedicationAnswers } from '../domain/csvImport/records';
+import { getMedicationAnswer, type MedicationAnswers } from '../domain/csvImport/medicationRecords';
 import { type ImportAnalysis, previewImport } from '../services/csvImport/previewImport';
 import { saveImport } from '../services/csvImport/saveImport';
 import type { CellFormats, CsvColumn, CsvTable } from '../types/csvImport';
@@ -65,7 +65,9 @@ export function useImportForm(table: CsvTable, onImported: () => void): ImportFo
     progress: isBusy ? { step: save.isRunning ? 'saving' : 'reading', ratio } : null,
     hasOpenQuestion:
       !preview ||
-      preview.unknownMedicationNames.some((name) => !medicationAnswers.has(name)) ||
+      preview.unknownMedicationNames.some(
+        (name) => !getMedicationAnswer(medicationAnswers, name),
+      ) ||
       (preview.startsOnUntrackedDay && trackingAnswer === null),
     submitImport() {
       if (preview) {

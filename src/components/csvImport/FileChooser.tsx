@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_FILE_SIZE_MB } from '../../constants/fileLimits';
-import { CsvFileError } from '../../domain/csvImport/csvFileError';
-import { FileError } from '../../domain/fileError';
 import { useAction } from '../../hooks/useAction';
-import type { Translator } from '../../i18n';
-import { type CsvFile, pickCsvFile } from '../../services/csvImport/pickCsvFile';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  type CsvFile,
+  type CsvFileRejection,
+  pickCsvFile,
+} from '../../services/csvImport/pickCsvFile';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DetailScreen } from '../common/DetailScreen';
 import { IconList } from '../common/IconList';
+import { joinLabels } from '../common/joinLabels';
 import { Notice } from '../common/Notice';
 
 const INTRO_ITEMS = [
@@ -20,23 +23,30 @@ const INTRO_ITEMS = [
 
 interface FileChooserProps {
   title: string;
-  /** Receives null if the user cancels. */
-  onChoose(file: CsvFile | null): void;
-}
-
-function describeFileError(error: Error, t: Translator): string {
-  if (error instanceof CsvFileError) {
-    return t(`csvImport.fileErrors.${error.reason}`, { rowNumber: error.rowNumber });
-  }
-  return error instanceof FileError && error.reason === 'tooLarge'
-    ? t('csvImport.fileErrors.tooLarge', { maxSizeMb: MAX_FILE_SIZE_MB })
-    : error.message;
+  onChoose(file: CsvFile): void;
 }
 
 export function FileChooser({ title, onChoose }: FileChooserProps): ReactNode {
   const { t } = useTranslation();
   const errorTitle = t('csvImport.fileErrors.title');
-  const pick = useAction(pickCsvFile, { errorMessage: errorTitle, onSuccess: onChoose });
+  const [rejection, setRejection] = useState<CsvFileRejection | null>(null);
+  const pick = useAction(pickCsvFile, {
+    errorMessage: errorTitle,
+    onSuccess(result) {
+      if (result && 'table' in result) {
+        onChoose(result);
+      } else {
+        setRejection(result);
+      }
+    },
+  });
+  const rejectionMessage =
+    rejection &&
+    t(`csvImport.fileErrors.${rejection.reason}`, {
+      rowNumber: rejection.rowNumber,
+      maxSizeMb: MAX_FILE_SIZE_MB,
+    });
+  useAnnouncement(rejectionMessage && joinLabels(errorTitle, rejectionMessage));
 
   return (
     <DetailScreen
@@ -50,9 +60,7 @@ export function FileChooser({ title, onChoose }: FileChooserProps): ReactNode {
         />
       }
     >
-      {pick.error && (
-        <Notice tone="danger" title={errorTitle} message={describeFileError(pick.error, t)} />
-      )}
+      {rejectionMessage && <Notice tone="danger" title={errorTitle} message={rejectionMessage} />}
       <Card title={t('csvImport.intro.title')}>
         <IconList
           items={INTRO_ITEMS.map(({ key, icon }) => ({

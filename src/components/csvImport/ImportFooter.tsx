@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportFormState } from '../../hooks/useImportForm';
+import { TaskProgress } from '../backup/TaskProgress';
 import { Button } from '../common/Button';
-import { HintText } from '../common/HintText';
-import { ProgressBar } from '../common/ProgressBar';
 
 interface ImportFooterProps {
   form: ImportFormState;
@@ -16,13 +15,7 @@ export function ImportFooter({ form, onChooseOtherFile }: ImportFooterProps): Re
   const attackCount = analysis.data?.preview?.attacks.length;
 
   if (progress) {
-    const label = t(`csvImport.${progress.step}`);
-    return (
-      <>
-        <HintText>{label}</HintText>
-        <ProgressBar label={label} ratio={progress.ratio} />
-      </>
-    );
+    return <TaskProgress label={t(`csvImport.${progress.step}`)} ratio={progress.ratio} />;
   }
   if (attackCount === 0 || analysis.error) {
     return (

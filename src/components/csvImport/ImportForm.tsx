@@ -77,7 +77,7 @@ export function ImportForm({ title, file, onClose }: ImportFormProps): ReactNode
                     onChange={(trackingAnswer) => updateDraft({ trackingAnswer })}
                   />
                 )}
-                <PreviewCard preview={preview} />
+                <PreviewCard preview={preview} medicationAnswers={draft.medicationAnswers} />
                 <RowReportCards preview={preview} />
               </>
             )}

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAttackDurationMin } from '../../domain/attacks/coverage';
+import {
+  getMedicationAnswer,
+  type MedicationAnswers,
+} from '../../domain/csvImport/medicationRecords';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ImportPreview } from '../../services/csvImport/previewImport';
-import type { ImportedAttack } from '../../types/csvImport';
+import type { ImportedAttack, ImportedIntake } from '../../types/csvImport';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
@@ -17,20 +21,32 @@ const EXAMPLE_COUNT = 3;
 
 interface PreviewCardProps {
   preview: ImportPreview;
+  medicationAnswers: MedicationAnswers;
 }
 
-export function PreviewCard({ preview: { attacks, range } }: PreviewCardProps): ReactNode {
+export function PreviewCard({
+  preview: { attacks, range },
+  medicationAnswers,
+}: PreviewCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange, formatDateTime, formatDuration, formatNumber } = useFormatter();
 
+  function listIntakes({ intakes }: ImportedAttack): ImportedIntake[] {
+    return intakes.filter(
+      ({ catalogEntry, medicationName }) =>
+        catalogEntry !== null ||
+        getMedicationAnswer(medicationAnswers, medicationName) !== 'notMedication',
+    );
+  }
+
   function describeAttack(attack: ImportedAttack): string {
-    const { headacheType, intensity, intakes } = attack;
+    const { headacheType, intensity } = attack;
     const durationMin = getAttackDurationMin({ ...attack, status: 'closed' });
     return [
       t(`catalog.headacheTypes.${headacheType}`),
       durationMin === null ? t('history.endUnknown') : formatDuration(durationMin),
       intensity === null ? t('history.noIntensity') : t('history.intensity', { intensity }),
-      ...intakes.map(({ medicationName }) => medicationName),
+      ...listIntakes(attack).map(({ medicationName }) => medicationName),
     ].join(' · ');
   }
 
@@ -46,7 +62,7 @@ export function PreviewCard({ preview: { attacks, range } }: PreviewCardProps): 
     );
   }
 
-  const intakes = attacks.flatMap((attack) => attack.intakes);
+  const intakes = attacks.flatMap(listIntakes);
   const untimedAttackCount = attacks.filter(({ hasStartTime }) => !hasStartTime).length;
   const untimedIntakeCount = intakes.filter(({ takenAt }) => takenAt === null).length;
   return (

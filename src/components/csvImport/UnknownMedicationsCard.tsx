@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MedicationAnswers } from '../../domain/csvImport/records';
+import {
+  addMedicationAnswer,
+  getMedicationAnswer,
+  type MedicationAnswers,
+} from '../../domain/csvImport/medicationRecords';
 import { MEDICATION_ANSWERS } from '../../types/csvImport';
 import { Card } from '../common/Card';
 import { HintText } from '../common/HintText';
@@ -38,8 +42,8 @@ export function UnknownMedicationsCard({
           label={name}
           placeholder={t('medicationSearch.chooseClass')}
           options={options}
-          value={answers.get(name) ?? null}
-          onChange={(answer) => onChange(new Map(answers).set(name, answer))}
+          value={getMedicationAnswer(answers, name)}
+          onChange={(answer) => onChange(addMedicationAnswer(answers, name, answer))}
         />
       ))}
     </Card>

@@ -3,12 +3,12 @@ import type { Instant } from '../../types/primitives';
 import type { Language } from '../../types/settings';
 import { isInFuture } from '../attacks/validation';
 import { addDays } from '../dates';
-import { getElapsedMs, getInstantDate, MS_PER_HOUR, resolveLocalTime } from '../instants';
+import { getElapsedMs, getInstantDate, MS_PER_HOUR } from '../instants';
 import { type Cell, isNegative, type Reading, selectCells, splitItems } from './cells/cell';
 import { type DateTimeParts, readDateTime } from './cells/dateTime';
 import { parseMedicationList } from './cells/medications';
 import { formatNoteLine } from './notes';
-import { applyUtcOffset, type RowTimes, type TimeOptions } from './rowTimes';
+import { applyUtcOffset, resolveCellTime, type RowTimes, type TimeOptions } from './rowTimes';
 
 /** A medication may be taken at the first warning sign. An earlier time is on the next day. */
 const MAX_INTAKE_LEAD_MS = 6 * MS_PER_HOUR;
@@ -28,9 +28,9 @@ function resolveIntakeTime(
   }
   const clock = applyUtcOffset(startClock, utcOffsetMin);
   const startDate = getInstantDate(startAt);
-  let takenAt = resolveLocalTime(clock, date ?? startDate, time);
+  let takenAt = resolveCellTime(clock, date ?? startDate, time);
   if (!date && hasStartTime && getElapsedMs(takenAt, startAt) > MAX_INTAKE_LEAD_MS) {
-    takenAt = resolveLocalTime(clock, addDays(startDate, 1), time);
+    takenAt = resolveCellTime(clock, addDays(startDate, 1), time);
   }
   return isInFuture(takenAt, now) ? null : takenAt;
 }

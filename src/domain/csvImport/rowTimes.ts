@@ -14,8 +14,10 @@ import { type Cell, type Reading, selectCells } from './cells/cell';
 import { type DateTimeParts, readDateTime } from './cells/dateTime';
 import { MINUTES_PER_UNIT, readDurationMin } from './cells/duration';
 import { parseNumber } from './cells/number';
+import { END_OF_DAY } from './cells/time';
 
 const MAX_UTC_OFFSET_MIN = 14 * 60;
+const MIDNIGHT = '00:00';
 const NOON = '12:00';
 
 export interface RowTimes {
@@ -43,6 +45,12 @@ export function applyUtcOffset(clock: Clock, utcOffsetMin: number | null): Clock
   return utcOffsetMin === null ? clock : { ...clock, getUtcOffsetMin: () => utcOffsetMin };
 }
 
+export function resolveCellTime(clock: Clock, date: CalendarDate, time: TimeOfDay): Instant {
+  return time === END_OF_DAY
+    ? resolveLocalTime(clock, addDays(date, 1), MIDNIGHT)
+    : resolveLocalTime(clock, date, time);
+}
+
 /** Noon, unless that could add an attack day or lie in the future. */
 function getDefaultStartTime(
   date: CalendarDate,
@@ -50,7 +58,7 @@ function getDefaultStartTime(
   now: Instant,
 ): TimeOfDay {
   const passesMidnight = durationMin !== null && durationMin > MINUTES_PER_UNIT.days / 2;
-  return passesMidnight || date === getInstantDate(now) ? '00:00' : NOON;
+  return passesMidnight || date === getInstantDate(now) ? MIDNIGHT : NOON;
 }
 
 /** Returns the end that the end columns give, or null where it would make up a duration. */
@@ -61,14 +69,14 @@ function resolveStatedEnd(
 ): Instant | null {
   const startDate = getInstantDate(startAt);
   if (date !== null && date !== startDate) {
-    return resolveLocalTime(clock, date, time ?? NOON);
+    return resolveCellTime(clock, date, time ?? NOON);
   }
   // Equal times mean either no time at all or a whole day.
   if (time === null || !hasStartTime || time === getInstantTime(startAt)) {
     return null;
   }
   const isNextDay = date === null && time < getInstantTime(startAt);
-  return resolveLocalTime(clock, isNextDay ? addDays(startDate, 1) : startDate, time);
+  return resolveCellTime(clock, isNextDay ? addDays(startDate, 1) : startDate, time);
 }
 
 function matchesInstant({ date, time }: DateTimeParts, instant: Instant | null): boolean {
@@ -101,7 +109,7 @@ export function readRowTimes(
 
   const hasStartTime = time !== null;
   const startTime = time ?? getDefaultStartTime(date, duration.value, now);
-  const startAt = resolveLocalTime(startClock, date, startTime);
+  const startAt = resolveCellTime(startClock, date, startTime);
   const statedEndAt = resolveStatedEnd(endParts, { startAt, hasStartTime }, endClock);
   const computedEndAt =
     duration.value === null

@@ -4,12 +4,12 @@ import { intakeTable } from '../../data/intakeRepository';
 import { listMedications, medicationTable } from '../../data/medicationRepository';
 import { updateSettings } from '../../data/settingsRepository';
 import { getTracking, replaceUntrackedRanges } from '../../data/trackingRepository';
+import { createAttackRecords } from '../../domain/csvImport/attackRecords';
 import { excludeDuplicates } from '../../domain/csvImport/duplicates';
 import {
-  createAttackRecords,
   createMedicationRecords,
   type MedicationAnswers,
-} from '../../domain/csvImport/records';
+} from '../../domain/csvImport/medicationRecords';
 import { applyImportToTracking, getImportedRange } from '../../domain/csvImport/tracking';
 import { getNow, getToday } from '../../domain/instants';
 import type { ImportedAttack } from '../../types/csvImport';

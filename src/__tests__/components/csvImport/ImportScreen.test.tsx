@@ -29,6 +29,23 @@ describe('Import screen', () => {
     });
   });
 
+  it('opens the history after an import', async () => {
+    await chooseFile('Start,Pain\n2026-03-14 08:00,7');
+
+    await pressButton('Import 1 attack');
+
+    expect(await screen.findByRole('button', { name: /^Intensity 7, Sat 14 Mar/ })).toBeVisible();
+  });
+
+  it('does not count a name that is not a medication as an intake', async () => {
+    await chooseFile('Date,Treatment\n2026-03-14,Zomig + rest');
+
+    await pressButton('rest, Choose a class');
+    await pressControl('radio', /^Not a medication/);
+
+    expect(screen.getByLabelText('Medication intakes: 1')).toBeVisible();
+  });
+
   it('blocks the import while a medication has no class', async () => {
     await chooseFile('Date,Medication\n2026-03-14,Acupan');
 

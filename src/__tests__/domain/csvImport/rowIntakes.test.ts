@@ -6,6 +6,7 @@ describe('medications', () => {
     ['Zomig 2,5 mg, Advil', ['Zomig', 'Advil']],
     ['Relpax puis Doliprane et Primpéran', ['Relpax', 'Doliprane', 'Primpéran']],
     ['sumatriptan + naproxen', ['Sumatriptan', 'Naproxen']],
+    ['Maxalt - Aleve', ['Maxalt', 'Aleve']],
     ['Maxalt/Aleve', ['Maxalt', 'Aleve']],
     ['Zomig avec Doliprane', ['Zomig', 'Doliprane']],
     ['Doliprane + Codoliprane', ['Doliprane', 'Codoliprane']],

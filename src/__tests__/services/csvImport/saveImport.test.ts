@@ -5,6 +5,7 @@ import { createTestDependencies, readStoredJournal } from '../../../../test/crea
 import { importCsvText, previewCsvText } from '../../../../test/importCsv';
 import { addDays } from '../../../domain/dates';
 import { parseJournal } from '../../../domain/journal/parseJournal';
+import { normalizeText } from '../../../domain/text';
 import { saveImport } from '../../../services/csvImport/saveImport';
 
 const DIARY = 'Start,Duration,Medication\n2025-03-14 08:00,4h,Zomig\n2025-10-20 22:00,5h,Advil';
@@ -50,7 +51,7 @@ describe('medications', () => {
   });
 
   it('creates an unknown medication with the class that the user gave', async () => {
-    const medicationAnswers = new Map([['Acupan', 'analgesic']]);
+    const medicationAnswers = new Map([['acupan', 'analgesic']]);
 
     const { intakes } = await importCsvText(await createTestDependencies(), UNKNOWN_DIARY, {
       medicationAnswers,
@@ -62,7 +63,7 @@ describe('medications', () => {
   });
 
   it('moves a name that is not a medication into the notes', async () => {
-    const medicationAnswers = new Map([['Acupan', 'notMedication']]);
+    const medicationAnswers = new Map([['acupan', 'notMedication']]);
 
     const journal = await importCsvText(await createTestDependencies(), UNKNOWN_DIARY, {
       medicationAnswers,
@@ -202,7 +203,9 @@ describe('arbitrary text', () => {
       durationUnit: 'hours',
       dateOrder: 'dmy',
     });
-    const medicationAnswers = new Map(unknownMedicationNames.map((name) => [name, 'other']));
+    const medicationAnswers = new Map(
+      unknownMedicationNames.map((name) => [normalizeText(name), 'other']),
+    );
 
     const journal = await importCsvText(dependencies, text, {
       durationUnit: 'hours',

@@ -5,14 +5,14 @@ import { findCatalogEntry, identifyMedication } from '../../medications/catalog'
 import { isAffirmative, isNegative, splitItems, toCellValue } from './cell';
 import { parseTime } from './time';
 
-export interface MedicationMention extends Pick<
+interface MedicationMention extends Pick<
   ImportedIntake,
   'medicationName' | 'catalogEntry' | 'dose'
 > {
   time: TimeOfDay | null;
 }
 
-export interface MedicationList {
+interface MedicationList {
   mentions: MedicationMention[];
   isFullyRead: boolean;
 }
@@ -31,7 +31,7 @@ const NOT_TAKEN =
   /^(no|not|none|without|pas|sans|aucune?|rien|plus de)\b|\b(not taken?|n't take|forgot|ran out|(pas|non) pris|oubli)/;
 /** A slash separates names, but not "1/2" or "mg/ml". Caffeine stays with the name before it. */
 const PLUS_SEPARATOR = /(?:\+|\/(?= ?[a-zà-ÿ]{5}))(?! ?caff?[eé]ine|[^(]*\))/i;
-const WITH_SEPARATOR = /\s(?:with|avec)\s(?!cod[eé]ine)/i;
+const WITH_SEPARATOR = /\s(?:with|avec|plus|-)\s(?!cod[eé]ine)/i;
 const CLASS_HEADER = /^(triptans?|nsaids?|ains|painkillers?|antalgiques?|anti-?inflammatoires?)$/;
 const HEADER_FILLER = /\(.*\)|\?|\b(taken|pris)\b/gi;
 

@@ -1,5 +1,7 @@
 import type { TimeOfDay } from '../../../types/primitives';
 
+export const END_OF_DAY = '24:00';
+
 const TIME_PREFIX = /^(?:(?:a|at|vers|around|about) |[~@] ?)/;
 const TIME_PATTERN =
   /^(\d{1,2}) ?(?:[:.h]|heures?)? ?([0-5]\d)?(?::\d\d(?:\.\d+)?| ?min)? ?(?:([ap])\.?m?\.?)?$/;
@@ -18,7 +20,7 @@ const NAMED_TIMES = new Map([
   ['minuit', '00:00'],
 ]);
 
-/** Reads a normalized "14:30", "14h30", "14h", "1430" or "2:30 pm". "24:00" is the end of a day. */
+/** Reads a normalized "14:30", "14h30", "14h", "1430" or "2:30 pm". May return `END_OF_DAY`. */
 export function parseTime(value: string): TimeOfDay | null {
   const bareValue = value.replace(TIME_PREFIX, '');
   const match = TIME_PATTERN.exec(bareValue);
@@ -31,7 +33,7 @@ export function parseTime(value: string): TimeOfDay | null {
     hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   }
   const time = `${String(hour).padStart(2, '0')}:${minutes}`;
-  return time <= '24:00' ? time : null;
+  return time <= END_OF_DAY ? time : null;
 }
 
 /** Reads "14h-18h" or "2pm to 6pm". Returns null for "2-6pm", whose first time is ambiguous. */

@@ -1,11 +1,10 @@
-import type { Attack } from '../../types/attack';
 import type { ImportedAttack, ImportedIntake, MedicationAnswer } from '../../types/csvImport';
-import type { Medication, MedicationIntake } from '../../types/medication';
+import type { Medication } from '../../types/medication';
 import { groupByKey } from '../collections';
 import { createMedication, findMedicationByName } from '../medications/catalog';
 import { normalizeText } from '../text';
 
-/** The keys are the names that `listUnknownMedicationNames` returns. */
+/** Keyed by normalized name. */
 export type MedicationAnswers = ReadonlyMap<string, MedicationAnswer>;
 
 interface ImportedMedication {
@@ -16,10 +15,25 @@ interface ImportedMedication {
   storedMedication: Medication | null;
 }
 
-export interface MedicationRecords {
+interface MedicationRecords {
   newMedications: Medication[];
   /** Has no entry for a name that is not a medication. */
   medicationIdsByName: Map<string, string>;
+}
+
+export function getMedicationAnswer(
+  answers: MedicationAnswers,
+  name: string,
+): MedicationAnswer | null {
+  return answers.get(normalizeText(name)) ?? null;
+}
+
+export function addMedicationAnswer(
+  answers: MedicationAnswers,
+  name: string,
+  answer: MedicationAnswer,
+): MedicationAnswers {
+  return new Map(answers).set(normalizeText(name), answer);
 }
 
 function listImportedMedications(
@@ -62,8 +76,9 @@ export function createMedicationRecords(
   const records: MedicationRecords = { newMedications: [], medicationIdsByName: new Map() };
   for (const medication of listImportedMedications(attacks, storedMedications)) {
     const { name, catalogEntry, spellings, storedMedication } = medication;
-    const medicationClass = storedMedication?.class ?? catalogEntry?.class ?? answers.get(name);
-    if (medicationClass === undefined) {
+    const medicationClass =
+      storedMedication?.class ?? catalogEntry?.class ?? getMedicationAnswer(answers, name);
+    if (medicationClass === null) {
       throw new Error(`answers must give the class of the medication "${name}"`);
     }
     if (medicationClass === 'notMedication') {
@@ -78,39 +93,4 @@ export function createMedicationRecords(
     spellings.forEach((spelling) => records.medicationIdsByName.set(spelling, id));
   }
   return records;
-}
-
-export function createAttackRecords(
-  importedAttack: ImportedAttack,
-  medicationIdsByName: Map<string, string>,
-  createId: () => string,
-): { attack: Attack; intakes: MedicationIntake[] } {
-  const { startAt, endAt, headacheType, intensity, locations, symptoms } = importedAttack;
-  const attackId = createId();
-  const noteLines = new Set(importedAttack.noteLines);
-  const intakes: MedicationIntake[] = [];
-  for (const { medicationName, takenAt, dose, noteLine } of importedAttack.intakes) {
-    const medicationId = medicationIdsByName.get(medicationName);
-    if (medicationId === undefined) {
-      noteLines.add(noteLine);
-    } else {
-      intakes.push({ id: createId(), attackId, medicationId, takenAt: takenAt ?? startAt, dose });
-    }
-  }
-  const attack: Attack = {
-    id: attackId,
-    startAt,
-    endAt,
-    status: 'closed',
-    headacheType,
-    functionalImpact: null,
-    intensity,
-    locations,
-    symptoms,
-    notes: [...noteLines].join('\n'),
-    triptanEfficacy: null,
-    source: 'import',
-    contextId: null,
-  };
-  return { attack, intakes };
 }
