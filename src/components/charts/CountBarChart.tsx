@@ -7,6 +7,8 @@ import { useTheme } from '../../contexts/ThemeContext';
 const CHART_HEIGHT = 170;
 /** Leaves room for the value above the tallest bar. */
 const Y_DOMAIN_RATIO = 1.18;
+/** Limits a group of bars to this share of the plot when there are few groups. */
+const MAX_GROUP_WIDTH_RATIO = 0.2;
 
 interface CountBarChartProps {
   /** One distinct label per group of bars. */
@@ -35,7 +37,7 @@ export function CountBarChart({ labels, series }: CountBarChartProps): ReactNode
           height={CHART_HEIGHT}
           yDomain={[0, maxCount * Y_DOMAIN_RATIO]}
           barRadius={4}
-          barWidthRatio={0.8}
+          barWidthRatio={Math.min(0.8, MAX_GROUP_WIDTH_RATIO * labels.length)}
           barGapRatio={0.04}
           labelStrategy="show"
           legend={false}

@@ -24,6 +24,7 @@ export const analyses = {
   months: {
     title: 'Month by month',
     month: 'Month',
+    empty: 'No attack in these months.',
     partial: 'Partial month',
     attackDayCount_one: '{{count}} attack day',
     attackDayCount_other: '{{count}} attack days',

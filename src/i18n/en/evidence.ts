@@ -25,8 +25,7 @@ export const evidence = {
   },
   untested: {
     title: 'Your triggers take time to show',
-    message:
-      'Accalmie compares your days once it has 30 with weather, sleep or habits, and 5 attacks.',
+    message: 'The comparison starts after 30 days of weather, sleep or habit data, and 5 attacks.',
   },
   requirements: {
     days: '{{count}} of {{minCount}} days to compare',

@@ -26,6 +26,7 @@ export const analyses = {
   months: {
     title: 'Mois par mois',
     month: 'Mois',
+    empty: 'Aucune crise ces mois-ci.',
     partial: 'Mois incomplet',
     attackDayCount_one: '{{count}} jour de crise',
     attackDayCount_other: '{{count}} jours de crise',

@@ -7,6 +7,7 @@ import { ChartCard } from '../../charts/ChartCard';
 import { ChartLegend } from '../../charts/ChartLegend';
 import { CountBarChart } from '../../charts/CountBarChart';
 import { Column } from '../../common/Column';
+import { HintText } from '../../common/HintText';
 import { joinLabels } from '../../common/joinLabels';
 import { Footnote } from '../Footnote';
 
@@ -76,10 +77,14 @@ export function MonthlyFrequencyCard({ months }: Pick<Analysis, 'months'>): Reac
         )
       }
     >
-      <Column gap="md">
-        <CountBarChart labels={shownMonths.map(formatLabel)} series={series} />
-        <ChartLegend items={series.map(({ label, color }) => ({ label, fill: colors[color] }))} />
-      </Column>
+      {shownMonths.some(({ attackDayCount }) => attackDayCount > 0) ? (
+        <Column gap="md">
+          <CountBarChart labels={shownMonths.map(formatLabel)} series={series} />
+          <ChartLegend items={series.map(({ label, color }) => ({ label, fill: colors[color] }))} />
+        </Column>
+      ) : (
+        <HintText>{t('analyses.months.empty')}</HintText>
+      )}
     </ChartCard>
   );
 }
