@@ -1,5 +1,5 @@
 import { createSeededRandom, type SeededRandom } from '../dev/seededRandom';
-import { MS_PER_DAY } from '../src/domain/context/timeRanges';
+import { MS_PER_DAY } from '../src/domain/dates';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../src/domain/instants';
 import type { Clock } from '../src/types/device';
 import type { HealthDataType, HealthSamples, SleepSample, SleepStage } from '../src/types/health';

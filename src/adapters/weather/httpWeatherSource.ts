@@ -12,7 +12,7 @@ const responseSchema = z.object({
   hourly: z.object({ time: z.array(z.number()) }).catchall(z.array(z.number().nullable())),
 });
 
-export interface WeatherConfig {
+interface WeatherConfig {
   weatherBaseUrl?: string;
   airQualityBaseUrl?: string;
   weatherAttribution?: string;

@@ -1,11 +1,13 @@
 import type { EnergySample, WorkoutSample } from '../../types/health';
 import type { TimeRange } from '../../types/timeRange';
 import { groupByKey } from '../collections';
+import { MS_PER_DAY } from '../dates';
 import { computeSum } from '../statistics/descriptive';
 import { roundMeasurement } from './rounding';
 import type { ValueLookup } from './targets';
-import { createOverlapIndex, getDurationMs, getOverlapMs, MS_PER_DAY } from './timeRanges';
+import { createOverlapIndex, getDurationMs, getOverlapMs } from './timeRanges';
 
+export const WORKOUT_HISTORY_DAY_COUNT = 90;
 const MIN_INTENSE_DURATION_MIN = 20;
 const MIN_INTENSE_METS = 6;
 const MIN_INTENSE_KCAL_PER_MIN = 8;
@@ -37,41 +39,46 @@ function isIntenseWorkout({ durationMin, averageMets, energyKcal }: WorkoutSampl
   );
 }
 
-/** The absence of workouts means "no" only if `hasEnergy` shows that a device was recording. */
-function hasIntenseWorkout(workouts: WorkoutSample[], hasEnergy: boolean): boolean | null {
-  const results = workouts.map(isIntenseWorkout);
+/**
+ * Describes the 24 h before `endMs`. Having no workout means "no" only if a device was recording
+ * (`hasEnergy`) and the store has an earlier workout: HealthKit returns none after a refusal.
+ */
+function hasIntenseWorkout(
+  workouts: WorkoutSample[],
+  endMs: number,
+  hasEnergy: boolean,
+): boolean | null {
+  const listWorkouts = (dayCount: number): WorkoutSample[] =>
+    workouts.filter(({ startMs }) => startMs >= endMs - dayCount * MS_PER_DAY && startMs < endMs);
+  const results = listWorkouts(1).map(isIntenseWorkout);
+  if (results.length === 0) {
+    return hasEnergy && listWorkouts(WORKOUT_HISTORY_DAY_COUNT).length > 0 ? false : null;
+  }
   if (results.includes(true)) {
     return true;
   }
-  const isUnknown = results.includes(null) || (workouts.length === 0 && !hasEnergy);
-  return isUnknown ? null : false;
+  return results.includes(null) ? null : false;
 }
 
-/** Returns a function that gives the activity of 24 h. `workouts` is undefined if it was not read. */
+/** Returns a function that gives the activity fields of the 24 h before a target. */
 export function createActivityLookup(
   energySamples: EnergySample[],
-  workouts: WorkoutSample[] | undefined,
+  workouts: WorkoutSample[],
 ): ValueLookup {
   const listEnergySamples = createOverlapIndex(energySamples);
   const getEnergyKcal = (range: TimeRange): number | null =>
     sumEnergyKcal(listEnergySamples(range), range);
   // A Health Connect workout has no energy of its own.
-  const measuredWorkouts = workouts?.map((workout) => ({
+  const measuredWorkouts = workouts.map((workout) => ({
     ...workout,
     energyKcal: workout.energyKcal ?? getEnergyKcal(workout),
   }));
 
   return ({ timestampMs }) => {
-    const range = { startMs: timestampMs - MS_PER_DAY, endMs: timestampMs };
-    const energyKcal = getEnergyKcal(range);
-    const recentWorkouts = measuredWorkouts?.filter(
-      ({ startMs }) => startMs >= range.startMs && startMs < range.endMs,
-    );
+    const energyKcal = getEnergyKcal({ startMs: timestampMs - MS_PER_DAY, endMs: timestampMs });
     return {
       activeKcal24h: roundMeasurement(energyKcal),
-      intenseWorkout: recentWorkouts
-        ? hasIntenseWorkout(recentWorkouts, energyKcal !== null)
-        : null,
+      intenseWorkout: hasIntenseWorkout(measuredWorkouts, timestampMs, energyKcal !== null),
     };
   };
 }

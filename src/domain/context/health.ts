@@ -9,13 +9,13 @@ import {
 } from '../../types/health';
 import type { CycleMode } from '../../types/settings';
 import type { TimeRange } from '../../types/timeRange';
+import { MS_PER_DAY } from '../dates';
 import { computeMean } from '../statistics/descriptive';
-import { createActivityLookup } from './activity';
+import { createActivityLookup, WORKOUT_HISTORY_DAY_COUNT } from './activity';
 import { HRV_FIELDS } from './fields';
 import { roundMeasurement } from './rounding';
 import { createSleepLookup } from './sleep';
 import type { ValueLookup } from './targets';
-import { MS_PER_DAY } from './timeRanges';
 import { createWristTemperatureLookup } from './wristTemperature';
 
 /** The history that one value needs, with a margin: Health Connect filters by a record's start. */
@@ -25,7 +25,7 @@ const LOOKBACK_DAY_COUNTS: Record<MeasurementType, number> = {
   restingHr: 1,
   wristTemperature: 33,
   activeEnergy: 2,
-  workouts: 1,
+  workouts: WORKOUT_HISTORY_DAY_COUNT,
 };
 
 /** Returns the types that the app asks for and reads. */
@@ -62,7 +62,7 @@ export function createHealthLookup(
   const { sleep = [], hrv = [], restingHr = [], wristTemperature = [] } = samples;
   const getSleep = createSleepLookup(clock, sleep);
   const getWristTemperature = createWristTemperatureLookup(clock, store, wristTemperature);
-  const getActivity = createActivityLookup(samples.activeEnergy ?? [], samples.workouts);
+  const getActivity = createActivityLookup(samples.activeEnergy ?? [], samples.workouts ?? []);
 
   return (target) => ({
     ...getSleep(target),

@@ -2,10 +2,9 @@
 import type { Clock } from '../../types/device';
 import type { TimeRange } from '../../types/timeRange';
 import { groupByKey } from '../collections';
-import { toDayNumber } from '../dates';
+import { MS_PER_DAY, toDayNumber } from '../dates';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../instants';
 import type { ContextTarget } from './targets';
-import { MS_PER_DAY } from './timeRanges';
 
 const NIGHT_START_MS = 22 * MS_PER_HOUR;
 const NIGHT_END_MS = 6 * MS_PER_HOUR;

@@ -15,7 +15,7 @@ import {
 import { type FieldScope, listMissingFields, SOURCE_FIELDS } from './fields';
 import { type ContextRow, getRowKey, isAttackSnapshot } from './rows';
 
-export const MAX_CAPTURE_DAY_COUNT = 90;
+const MAX_CAPTURE_DAY_COUNT = 90;
 const DAILY_CONTEXT_TIME = '23:00';
 const WEATHER_RETRY_MS = 6 * MS_PER_HOUR;
 
@@ -52,7 +52,10 @@ export function getCaptureStartDate(endDate: CalendarDate): CalendarDate {
 }
 
 /** Includes the day before `journalStartDate`, which holds the night before the first tracked day. */
-export function getBackfillRange(journalStartDate: CalendarDate, today: CalendarDate): DateRange {
+export function getDailyContextRange(
+  journalStartDate: CalendarDate,
+  today: CalendarDate,
+): DateRange {
   const startDate = getLaterDate(addDays(journalStartDate, -1), getCaptureStartDate(today));
   return { startDate, endDate: today };
 }

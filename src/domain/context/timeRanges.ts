@@ -1,8 +1,6 @@
 import type { TimeRange } from '../../types/timeRange';
 import { groupByKey } from '../collections';
-import { MS_PER_HOUR } from '../instants';
-
-export const MS_PER_DAY = 24 * MS_PER_HOUR;
+import { MS_PER_DAY } from '../dates';
 
 /** The span of `items`, which follow one another closely. */
 export interface Cluster<Item> extends TimeRange {

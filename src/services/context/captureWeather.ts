@@ -6,8 +6,8 @@ import {
 } from '../../domain/context/knownLocation';
 import { createPressureSeries, FORECAST_HOUR_COUNT } from '../../domain/context/pressureTrend';
 import { type ContextTarget, getCaptureStartDate } from '../../domain/context/targets';
-import { MS_PER_DAY } from '../../domain/context/timeRanges';
 import { createWeatherLookup } from '../../domain/context/weather';
+import { MS_PER_DAY } from '../../domain/dates';
 import { getInstantDate, MS_PER_HOUR, toTimestampMs } from '../../domain/instants';
 import type { SqlOperation } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';

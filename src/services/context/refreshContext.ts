@@ -8,7 +8,8 @@ import {
   BACKFILL_SOURCES,
   type BackfillSource,
   type BackfillState,
-  getBackfillRange,
+  getCaptureStartDate,
+  getDailyContextRange,
   listBackfillTargets,
 } from '../../domain/context/targets';
 import { addDays, getEarlierDate, listDates } from '../../domain/dates';
@@ -38,7 +39,8 @@ function prepareBackfill(
   { now, commitChanges }: Capture,
 ): Promise<BackfillState | null> {
   return commitChanges(async (connection, settings) => {
-    const range = getBackfillRange(settings.journalStartDate, getInstantDate(now));
+    const today = getInstantDate(now);
+    const range = getDailyContextRange(settings.journalStartDate, today);
     const storedDates = new Set(await listDailyContextDates(connection, range));
     const newDates = listDates(range).filter((date) => !storedDates.has(date));
     if (newDates[0] !== undefined) {
@@ -50,7 +52,10 @@ function prepareBackfill(
     return {
       now,
       scope: getFieldScope(dependencies, settings),
-      rows: await listContextRows(connection, range),
+      rows: await listContextRows(connection, {
+        startDate: getCaptureStartDate(today),
+        endDate: today,
+      }),
       backfillDates: await backfillDatesState.getValue(connection),
     };
   });

@@ -1,5 +1,5 @@
-import { MS_PER_DAY } from '../../domain/context/timeRanges';
 import { mergeHealthPeriodStarts } from '../../domain/cycle/periodStarts';
+import { MS_PER_DAY } from '../../domain/dates';
 import { toTimestampMs } from '../../domain/instants';
 import type { Dependencies } from '../../types/dependencies';
 import type { Capture } from '../context/capture';

@@ -122,11 +122,19 @@ describe('intense workout', () => {
     expect(summarizeDay({ activeEnergy, workouts: [buildWorkout()] }).intenseWorkout).toBe(true);
   });
 
+  const earlierWorkout = buildWorkout(
+    buildTimeRange('2026-05-01T18:00:00+02:00', '2026-05-01T18:30:00+02:00'),
+  );
+
   it('is false on a day with energy samples and no workout', () => {
-    expect(summarizeDay({ activeEnergy, workouts: [] }).intenseWorkout).toBe(false);
+    expect(summarizeDay({ activeEnergy, workouts: [earlierWorkout] }).intenseWorkout).toBe(false);
   });
 
-  it('is missing when workouts were not read', () => {
-    expect(summarizeDay({ activeEnergy }).intenseWorkout).toBeNull();
+  it('is missing on a day when no device was recording', () => {
+    expect(summarizeDay({ workouts: [earlierWorkout] }).intenseWorkout).toBeNull();
+  });
+
+  it('is missing when the store returns no workout at all', () => {
+    expect(summarizeDay({ activeEnergy, workouts: [] }).intenseWorkout).toBeNull();
   });
 });
