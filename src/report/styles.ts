@@ -44,7 +44,11 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
     }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { background: ${COLORS.paper}; -webkit-text-size-adjust: none; text-size-adjust: none; }
-    @media screen { html { padding: ${marginPt}pt; } }
+    @media screen {
+      html { padding: ${marginPt}pt; }
+      .first-page { border-bottom: 1pt dashed ${COLORS.outline}; }
+      .appendix { padding-top: ${marginPt}pt; }
+    }
     body {
       width: ${widthPt - 2 * marginPt}pt;
       font: 11pt/1.25 Helvetica, Arial, sans-serif;
@@ -59,7 +63,7 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
     h2, h3 { break-after: avoid; }
     small, .note { font-size: 8pt; font-weight: normal; color: ${COLORS.muted}; }
     .note { margin-top: 3pt; }
-    h2 + .note { margin: 0 0 4pt; }
+    h2 + .note { margin: 0 0 4pt; break-after: avoid; }
     .empty { font-size: 10pt; font-style: italic; color: ${COLORS.muted}; }
     .unbroken { white-space: nowrap; }
     svg { vertical-align: middle; }
@@ -70,7 +74,7 @@ export function renderStyles({ widthPt, heightPt, marginPt }: PageFormat): Marku
     section, figure, tr, .disclaimer { break-inside: avoid; }
     /* Not a forced break: a long list of treatments continues above the next section. */
     .first-page { min-height: ${heightPt - 3 * marginPt}pt; }
-    .first-page section { break-inside: auto; }
+    .first-page section, .breakable section { break-inside: auto; }
     .appendix { break-before: page; }
     .columns { display: flex; gap: 16pt; align-items: flex-start; }
     .columns > * { flex: 1; min-width: 0; }

@@ -10,6 +10,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { createReport } from '../../services/report/createReport';
 import { shareReport } from '../../services/report/shareReport';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { QueryView } from '../common/QueryView';
@@ -53,12 +54,17 @@ export function ReportPreview({ options, onClose }: ReportPreviewProps): ReactNo
       header={header}
       isScrollable={false}
       footer={
-        <Button
-          icon="share-outline"
-          label={t(share.isRunning ? 'reportScreen.preparing' : 'reportScreen.share')}
-          isDisabled={share.isRunning}
-          onPress={() => share.runAction(report)}
-        />
+        <>
+          <AppText variant="caption" color="mutedText" align="center">
+            {t('reportScreen.zoomHint')}
+          </AppText>
+          <Button
+            icon="share-outline"
+            label={t(share.isRunning ? 'reportScreen.preparing' : 'reportScreen.share')}
+            isDisabled={share.isRunning}
+            onPress={() => share.runAction(report)}
+          />
+        </>
       }
     >
       <Column isFlexible style={colorScheme === 'dark' && styles.dimmed}>

@@ -15,6 +15,7 @@ export const reportScreen = {
   createReport: 'Preview the report',
   preview: 'Preview',
   previewLabel: 'Report preview',
+  zoomHint: 'Pinch to zoom',
   share: 'Share the PDF',
   preparing: 'Preparing the PDF…',
   shareFailed: 'The PDF could not be shared. Try again.',

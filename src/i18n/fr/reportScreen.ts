@@ -16,6 +16,7 @@ export const reportScreen = {
   createReport: 'Voir le rapport',
   preview: 'Aperçu',
   previewLabel: 'Aperçu du rapport',
+  zoomHint: 'Écartez deux doigts pour agrandir',
   share: 'Partager le PDF',
   preparing: 'Préparation du PDF…',
   shareFailed: 'Le PDF n’a pas pu être partagé. Réessayez.',

@@ -19,6 +19,8 @@ import { renderFirstRows } from '../rowLimit';
 
 const MAX_LINKED_ROW_COUNT = 12;
 const MAX_HABIT_ROW_COUNT = 24;
+/** From this many exposures, moving the section whole to the next page could add a fifth page. */
+const MIN_BREAKABLE_EXPOSURE_COUNT = 40;
 const HABIT_KINDS = ['habitSameDay', 'habitPreviousDay'] as const;
 
 function isLinked({ level }: Evidence): boolean {
@@ -138,7 +140,7 @@ export function renderEvidence(
     ({ level, range }) => level === 'insufficientData' && range !== null,
   ).length;
 
-  return renderSection(title, [
+  const section = renderSection(title, [
     renderNote(t('report.evidence.scope', { dateRange: formatDateRange(evidenceRange) })),
     linkedEvidence.length === 0
       ? renderEmptyState(t('report.evidence.noLink'))
@@ -149,4 +151,7 @@ export function renderEvidence(
     ],
     untestedCount > 0 && renderNote(t('report.evidence.untested', { count: untestedCount })),
   ]);
+  return evidence.length >= MIN_BREAKABLE_EXPOSURE_COUNT
+    ? markup`<div class="breakable">${section}</div>`
+    : section;
 }
