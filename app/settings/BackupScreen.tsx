@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupOverview } from '../../src/components/backup/BackupOverview';
 import { BackupSetupForm } from '../../src/components/backup/BackupSetupForm';
+import { DisableBackupRow } from '../../src/components/backup/DisableBackupRow';
 import { DetailScreen } from '../../src/components/common/DetailScreen';
 import { QueryView } from '../../src/components/common/QueryView';
 import { useJournalQuery } from '../../src/hooks/useJournalQuery';
@@ -16,6 +17,8 @@ export function BackupScreen(): ReactNode {
     return (
       <DetailScreen title={t('menu.routes.Backup.label')}>
         <QueryView query={query} />
+        {/* With an unreadable key, turning backup off is the way to a new setup. */}
+        {query.error && <DisableBackupRow />}
       </DetailScreen>
     );
   }

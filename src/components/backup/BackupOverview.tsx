@@ -1,19 +1,18 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import { useProgressAction } from '../../hooks/useProgressAction';
-import { changeBackupDirectory, disableBackup } from '../../services/backup/backupSetup';
+import { changeBackupDirectory } from '../../services/backup/backupSetup';
 import type { BackupStatus } from '../../services/backup/backupStatus';
 import { createBackup, shareBackup } from '../../services/backup/createBackup';
 import { useBackupSetupStore } from '../../stores/backupSetupStore';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { DetailScreen } from '../common/DetailScreen';
 import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
 import { Notice } from '../common/Notice';
 import { BackupStatusCard } from './BackupStatusCard';
+import { DisableBackupRow } from './DisableBackupRow';
 import { TaskProgress } from './TaskProgress';
 
 interface BackupOverviewProps {
@@ -23,7 +22,6 @@ interface BackupOverviewProps {
 /** The Backup screen while this device has a key. */
 export function BackupOverview({ status }: BackupOverviewProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirmingDisable, setIsConfirmingDisable] = useState(false);
   const errorMessage = t('backup.failed');
   const backup = useProgressAction(createBackup, {
     errorMessage,
@@ -31,7 +29,6 @@ export function BackupOverview({ status }: BackupOverviewProps): ReactNode {
   });
   const share = useProgressAction(shareBackup, { errorMessage });
   const directoryChange = useProgressAction(changeBackupDirectory, { errorMessage });
-  const disable = useAction(disableBackup, { successMessage: t('backup.disable.done') });
   const setupRatio = useBackupSetupStore((state) => state.progressRatio);
   const progressRatio =
     setupRatio ?? backup.progressRatio ?? share.progressRatio ?? directoryChange.progressRatio;
@@ -77,24 +74,8 @@ export function BackupOverview({ status }: BackupOverviewProps): ReactNode {
           />
         )}
         <Divider />
-        <LinkRow
-          icon="cloud-offline-outline"
-          color="dangerText"
-          label={t('backup.disable.action')}
-          onPress={() => setIsConfirmingDisable(true)}
-        />
+        <DisableBackupRow />
       </Card>
-      {isConfirmingDisable && (
-        <ConfirmDialog
-          title={t('backup.disable.title')}
-          message={t('backup.disable.message')}
-          confirmLabel={t('backup.disable.confirm')}
-          error={disable.error}
-          isRunning={disable.isRunning}
-          onConfirm={() => disable.runAction()}
-          onClose={() => setIsConfirmingDisable(false)}
-        />
-      )}
     </DetailScreen>
   );
 }

@@ -1,6 +1,8 @@
 import { clearDeviceState } from '../../data/deviceState';
+import { discardStartRequestsBefore } from '../../data/handledStartRequests';
 import { compactDatabase, replaceJournal } from '../../data/journalRepository';
 import { toError } from '../../domain/errors';
+import { getNow } from '../../domain/instants';
 import type { Dependencies } from '../../types/dependencies';
 import { JOURNAL_FORMAT_VERSION, journalSchema } from '../../types/journal';
 import { runWithBackupLock } from '../backup/backupLock';
@@ -15,6 +17,8 @@ function deleteAllRows({ database, clock, device }: Dependencies): Promise<void>
   return database.runTransaction(async (connection) => {
     await replaceJournal(connection, emptyJournal);
     await clearDeviceState(connection);
+    // A watch that is out of range still holds earlier taps, and resends them.
+    await discardStartRequestsBefore(connection, getNow(clock));
   });
 }
 

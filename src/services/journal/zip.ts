@@ -71,6 +71,7 @@ export async function createZip(
   // Without streamFiles, jszip emits nothing until it has compressed a whole file.
   const stream = zip.generateInternalStream({ ...ZIP_OPTIONS, streamFiles: true });
   await consumeStream(stream, (chunk) => chunks.push(chunk), onProgress);
+  onProgress?.(1);
   return concatBytes(...chunks);
 }
 

@@ -37,12 +37,14 @@ describe('deleteAllData', () => {
     },
   );
 
-  it('leaves no device state, even from a backup that was running', async () => {
+  it('leaves only the deletion time as device state, even if a backup was running', async () => {
     const dependencies = await createBackupDependencies();
 
     await Promise.all([createBackup(dependencies), deleteAllData(dependencies)]);
 
-    expect(await dependencies.connection.selectRows('SELECT * FROM deviceState')).toEqual([]);
+    expect(await dependencies.connection.selectRows('SELECT key FROM deviceState')).toEqual([
+      { key: 'startRequestCutoff' },
+    ]);
   });
 
   it('deletes the backup key', async () => {
