@@ -6,7 +6,7 @@ import { AttackCard } from '../../src/components/dashboard/AttackCard';
 import { BackupNotice } from '../../src/components/dashboard/BackupNotice';
 import { FailureNotices } from '../../src/components/dashboard/FailureNotices';
 import { HabitsCard } from '../../src/components/dashboard/HabitsCard';
-import { LaunchGapNotice } from '../../src/components/dashboard/LaunchGapNotice';
+import { JournalGapNotice } from '../../src/components/dashboard/JournalGapNotice';
 import { MonthCard } from '../../src/components/dashboard/MonthCard';
 import { PressureCard } from '../../src/components/dashboard/PressureCard';
 import { ShieldCard } from '../../src/components/dashboard/ShieldCard';
@@ -26,7 +26,7 @@ export function HomeScreen(): ReactNode {
       headerAccessory={<HintText>{capitalizeText(formatDate(today, 'weekdayDayMonth'))}</HintText>}
     >
       <AttackCard />
-      <LaunchGapNotice />
+      <JournalGapNotice />
       <MonthCard />
       <ShieldCard />
       <TreatmentsCard />

@@ -24,7 +24,6 @@ function addMinuteListener(clock: Clock, listener: () => void): Unsubscribe {
 
 export async function handleForeground(dependencies: Dependencies): Promise<void> {
   invalidateQueries(dependencies.clock);
-  await runJob(dependencies, 'recordLaunch', recordOutcome);
   await runPeriodicJobs(dependencies, recordOutcome);
 }
 

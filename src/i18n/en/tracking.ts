@@ -15,7 +15,7 @@ export const tracking = {
   gap: {
     title: 'Were these days free of attacks?',
     message:
-      'You did not open Accalmie from {{startDate}} to {{endDate}}. For now, these days are left out of your analyses.',
+      'This journal was not opened from {{startDate}} to {{endDate}}. For now, these days are left out of your analyses.',
     attackFree: 'Yes, no attack is missing',
     untracked: 'No, or I am not sure',
   },

@@ -15,7 +15,7 @@ export const tracking = {
   gap: {
     title: 'Ces jours étaient-ils sans crise\u00a0?',
     message:
-      'Vous n’avez pas ouvert Accalmie du {{startDate}} au {{endDate}}. Pour l’instant, ces jours sont exclus de vos analyses.',
+      'Cet agenda n’a pas été ouvert du {{startDate}} au {{endDate}}. Pour l’instant, ces jours sont exclus de vos analyses.',
     attackFree: 'Oui, il ne manque aucune crise',
     untracked: 'Non, ou je ne sais plus',
   },

@@ -9,7 +9,7 @@ import { syncReminders } from '../reminders/syncReminders';
 import { ingestStartRequests } from '../surfaces/ingestStartRequests';
 import { publishSurfaceState } from '../surfaces/publishSurfaceState';
 import { applyTimeout } from '../timeout';
-import { recordLaunch } from '../tracking/launchGap';
+import { recordLaunch } from '../tracking/journalGaps';
 import { coalesceRuns } from './coalesceRuns';
 
 const JOBS = {
@@ -54,6 +54,9 @@ export async function runPeriodicJobs(
 ): Promise<void> {
   // First, or syncReminders would cancel the reminder that a widget scheduled for a queued start.
   await runJob(dependencies, 'ingestStartRequests', onSettled);
+  if (dependencies.device.getAppStatus() !== 'background') {
+    await runJob(dependencies, 'recordLaunch', onSettled);
+  }
   await Promise.all([
     runChangeJobs(dependencies, onSettled),
     runJob(dependencies, 'refreshContext', onSettled),

@@ -1,9 +1,11 @@
 import { readJournalSummary, replaceJournal } from '../../data/journalRepository';
 import { getSettings } from '../../data/settingsRepository';
+import { getToday } from '../../domain/instants';
 import type { JournalSummary } from '../../domain/journal/summary';
 import type { Dependencies } from '../../types/dependencies';
 import type { Journal } from '../../types/journal';
 import type { ProgressListener } from '../progress';
+import { recordRestore } from '../tracking/journalGaps';
 
 export function loadJournalSummary({ database }: Dependencies): Promise<JournalSummary> {
   return database.runQuery(readJournalSummary);
@@ -11,7 +13,7 @@ export function loadJournalSummary({ database }: Dependencies): Promise<JournalS
 
 /** Replaces the stored journal in one transaction. The backup settings stay those of this device. */
 export function restoreJournal(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   journal: Journal,
   onProgress?: ProgressListener,
 ): Promise<void> {
@@ -25,5 +27,6 @@ export function restoreJournal(
       disclaimerAcceptedAt: journal.settings.disclaimerAcceptedAt ?? disclaimerAcceptedAt,
     };
     await replaceJournal(connection, { ...journal, settings }, onProgress);
+    await recordRestore(connection, journal, getToday(clock));
   });
 }

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
-import { answerLaunchGap, loadUnansweredGap } from '../../services/tracking/launchGap';
+import { answerGap, loadUnansweredGap } from '../../services/tracking/journalGaps';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { QueryView } from '../common/QueryView';
 
-export function LaunchGapNotice(): ReactNode {
+export function JournalGapNotice(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const query = useJournalQuery(loadUnansweredGap);
-  const answer = useAction(answerLaunchGap, { successMessage: t('common.saved') });
+  const answer = useAction(answerGap, { successMessage: t('common.saved') });
 
   return (
     <QueryView query={query} isLoadingHidden>
