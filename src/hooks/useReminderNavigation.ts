@@ -2,6 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { runJob } from '../services/jobs/runJobs';
+import { useUnsavedDraftStore } from '../stores/unsavedDraftStore';
 import type { RouteParamList } from '../types/navigation';
 
 /** Opens the screen of a tapped reminder, once the navigator `isReady`. */
@@ -16,15 +17,13 @@ export function useReminderNavigation(
       return;
     }
     return dependencies.notifications.addTapListener(async (target) => {
-      switch (target.kind) {
-        case 'attack':
-          // A widget schedules its reminder before the attack is in the database.
-          await runJob(dependencies, 'ingestStartRequests');
-          return navigation.navigate('CloseAttack', { attackId: target.attackId });
-        case 'injection':
-          return navigation.navigate('Injections');
-        case 'preventiveDose':
-          return navigation.navigate('Home');
+      if (target.kind === 'attack') {
+        // A widget schedules its reminder before the attack is in the database.
+        await runJob(dependencies, 'ingestStartRequests');
+        navigation.navigate('CloseAttack', { attackId: target.attackId });
+      } else if (useUnsavedDraftStore.getState().draftCount === 0) {
+        // Both screens open forms, which would replace an unsaved draft without a question.
+        navigation.navigate(target.kind === 'injection' ? 'Injections' : 'Home');
       }
     });
   }, [dependencies, isReady, navigation]);

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { registerUnsavedDraft } from '../stores/unsavedDraftStore';
 import { useAppNavigation } from './useAppNavigation';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -14,6 +15,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   const { goBack } = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   useHardwareBack(hasUnsavedChanges, () => setIsConfirming(true));
+  useEffect(() => (hasUnsavedChanges ? registerUnsavedDraft() : undefined), [hasUnsavedChanges]);
 
   return {
     isConfirming,

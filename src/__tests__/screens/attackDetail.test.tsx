@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAttack } from '../../../test/builders';
 import { createTestDependencies, readStoredJournal } from '../../../test/createTestDependencies';
 import {
@@ -126,6 +126,15 @@ describe('a draft', () => {
     await pressButton('Save');
 
     expect((await readStoredJournal(dependencies)).attacks[0].notes).toBe('typed before midnight');
+  });
+
+  it('stays on screen when a dose reminder is tapped', async () => {
+    const dependencies = await openFirstAttack();
+    await enterText('Notes', 'still typing');
+
+    await act(async () => dependencies.notifications.tapReminder({ kind: 'preventiveDose' }));
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('still typing');
   });
 
   it('survives a visit to urgent help', async () => {
