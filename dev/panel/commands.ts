@@ -1,6 +1,6 @@
 import { getNow, MS_PER_HOUR } from '../../src/domain/instants';
+import { parseJournal } from '../../src/domain/journal/parseJournal';
 import { START_SOURCES } from '../../src/types/attack';
-import { journalSchema } from '../../src/types/journal';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { loadJournal, loadScenario, SCENARIO_NAMES } from '../scenarios/loadScenario';
 
@@ -19,7 +19,7 @@ export function listCommandGroups(environment: DevEnvironment): CommandGroup[] {
     const file = await dependencies.files.pickFile();
     if (file) {
       const json = new TextDecoder().decode(await file.readBytes());
-      await loadJournal(dependencies, journalSchema.parse(JSON.parse(json)));
+      await loadJournal(dependencies, parseJournal(json));
     }
   }
 

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../src/types/dependencies';
 import type { Clock } from '../../src/types/device';
 import { type Journal, JOURNAL_FORMAT_VERSION, journalSchema } from '../../src/types/journal';
 import type { Language } from '../../src/types/settings';
+import { addRecentOveruse } from './addRecentOveruse';
 import { generateJournal } from './generateJournal';
 
 /** Chosen for a recent attack and for evidence that finds all three generated triggers. */
@@ -18,7 +19,10 @@ const SCENARIOS: Record<string, (clock: Clock, language: Language) => Journal> =
       settings: { journalStartDate: getToday(clock), language },
     }),
   demo: (clock, language) =>
-    generateJournal({ clock, language, seed: DEMO_SEED, dayCount: 365, profile: 'episodic' }),
+    addRecentOveruse(
+      clock,
+      generateJournal({ clock, language, seed: DEMO_SEED, dayCount: 365, profile: 'episodic' }),
+    ),
   chronic: (clock, language) =>
     generateJournal({ clock, language, seed: DEMO_SEED, dayCount: 3650, profile: 'chronic' }),
 };
