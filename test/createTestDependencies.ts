@@ -1,5 +1,5 @@
 import { createNodeDependencies, type NodeDependencies } from '../dev/node/createNodeDependencies';
-import { readJournal } from '../src/data/journalRepository';
+import { readJournalSnapshot } from '../src/services/journal/readSnapshot';
 import type { Dependencies } from '../src/types/dependencies';
 import { buildJournal, type JournalOverrides } from './builders';
 
@@ -21,6 +21,6 @@ export function createTestDependencies({
   return createNodeDependencies({ now, timeZone, journal: buildJournal(journalOverrides) });
 }
 
-export function readStoredJournal({ database }: Dependencies) {
-  return database.runQuery(readJournal);
+export async function readStoredJournal(dependencies: Dependencies) {
+  return (await readJournalSnapshot(dependencies)).journal;
 }

@@ -1,7 +1,6 @@
 // Prints the journal JSON that importing a CSV file into an empty journal gives. See docs/import.md.
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { readJournal } from '../../src/data/journalRepository';
 import { readCsvTable } from '../../src/domain/csvImport/csvTable';
 import type { FormatQuestions } from '../../src/domain/csvImport/formats';
 import {
@@ -12,6 +11,7 @@ import {
 import { getTranslator } from '../../src/i18n';
 import { type ImportPreview, previewImport } from '../../src/services/csvImport/previewImport';
 import { saveImport } from '../../src/services/csvImport/saveImport';
+import { readJournalSnapshot } from '../../src/services/journal/readSnapshot';
 import {
   type CellFormats,
   type CsvTable,
@@ -148,7 +148,8 @@ async function main(): Promise<void> {
     medicationAnswers,
     shouldTrackRange: true,
   });
-  console.log(JSON.stringify(await dependencies.database.runQuery(readJournal), null, 2));
+  const { journal } = await readJournalSnapshot(dependencies);
+  console.log(JSON.stringify(journal, null, 2));
 }
 
 runScript(main);

@@ -1,6 +1,6 @@
 import type { JournalSummary } from '../domain/journal/summary';
 import type { SqlConnection } from '../types/database';
-import { type Journal, JOURNAL_FORMAT_VERSION, type JournalTableName } from '../types/journal';
+import { type Journal, type JournalTableName } from '../types/journal';
 import { attackTable } from './attackRepository';
 import { contextSnapshotTable, dailyContextTable } from './contextRepository';
 import { habitEntryTable, habitTable } from './habitRepository';
@@ -9,7 +9,7 @@ import { intakeTable } from './intakeRepository';
 import { medicationTable } from './medicationRepository';
 import { periodStartTable } from './periodStartRepository';
 import { preventiveDoseTable, preventiveScheduleTable } from './preventiveRepository';
-import { getSettings, settingsTable } from './settingsRepository';
+import { settingsTable } from './settingsRepository';
 import { startRequestTable } from './startRequestRepository';
 import type { Table } from './table';
 import { untrackedRangeTable } from './trackingRepository';
@@ -34,17 +34,6 @@ export const JOURNAL_TABLES: { [Name in JournalTableName]: Table<JournalEntity<N
 };
 
 export const JOURNAL_TABLE_NAMES = Object.keys(JOURNAL_TABLES) as JournalTableName[];
-
-export async function readJournal(connection: SqlConnection): Promise<Journal> {
-  const journal: Record<string, unknown> = {
-    formatVersion: JOURNAL_FORMAT_VERSION,
-    settings: await getSettings(connection),
-  };
-  for (const tableName of JOURNAL_TABLE_NAMES) {
-    journal[tableName] = await JOURNAL_TABLES[tableName].selectAll(connection);
-  }
-  return journal as Journal;
-}
 
 /** Pages follow each other without gap or overlap as long as the revision is unchanged. */
 export function listTablePage(

@@ -8,7 +8,7 @@ export function toDayNumber(date: CalendarDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): CalendarDate {
+function fromDayNumber(dayNumber: number): CalendarDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
@@ -19,6 +19,10 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 /** Returns `endDate` minus `startDate` in days: 0 for equal dates, negative if reversed. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
 }
 
 export function getEarlierDate(first: CalendarDate, second: CalendarDate): CalendarDate {

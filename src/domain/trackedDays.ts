@@ -1,13 +1,6 @@
 import type { CalendarDate, DateRange } from '../types/primitives';
 import type { UntrackedRange } from '../types/settings';
-import {
-  addDays,
-  countDaysBetween,
-  getEarlierDate,
-  getLaterDate,
-  isDateInRange,
-  listDates,
-} from './dates';
+import { addDays, countDaysBetween, getEarlierDate, getLaterDate, isDateInRange } from './dates';
 
 const MIN_LAUNCH_GAP_DAYS = 30;
 
@@ -24,10 +17,6 @@ export function isTrackedDay(date: CalendarDate, tracking: Tracking): boolean {
     date <= tracking.today &&
     !tracking.untrackedRanges.some((range) => isDateInRange(date, range))
   );
-}
-
-export function listTrackedDays(range: DateRange, tracking: Tracking): CalendarDate[] {
-  return listDates(range).filter((date) => isTrackedDay(date, tracking));
 }
 
 /** Returns `ranges` in order, with overlapping and adjacent ones joined. */

@@ -1,7 +1,7 @@
 /** For adapter calls that need neither the user nor the network. */
-export const ADAPTER_TIMEOUT_MS = 10_000;
+const ADAPTER_TIMEOUT_MS = 10_000;
 
-export class TimeoutError extends Error {
+class TimeoutError extends Error {
   constructor(operationName: string, timeoutMs: number) {
     super(`${operationName} did not finish within ${timeoutMs} ms`);
     this.name = 'TimeoutError';

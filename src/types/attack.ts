@@ -38,7 +38,5 @@ export const startRequestSchema = z.object({
 export type Attack = z.infer<typeof attackSchema>;
 export type Symptom = z.infer<typeof symptomSchema>;
 export type HeadacheType = Attack['headacheType'];
-export type FunctionalImpact = (typeof FUNCTIONAL_IMPACTS)[number];
 export type TriptanEfficacy = (typeof TRIPTAN_EFFICACIES)[number];
 export type StartRequest = z.infer<typeof startRequestSchema>;
-export type StartSource = StartRequest['source'];

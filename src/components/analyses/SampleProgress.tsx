@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
+import { Footnote } from '../common/Footnote';
 import { joinLabels } from '../common/joinLabels';
 import { ProgressBar } from '../common/ProgressBar';
-import { Footnote } from './Footnote';
 
 interface SampleProgressProps {
   label?: string;

@@ -11,8 +11,8 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { Divider } from '../common/Divider';
+import { Footnote } from '../common/Footnote';
 import { HintText } from '../common/HintText';
-import { Footnote } from './Footnote';
 
 const WINDOW_NAMES = ['before', 'onTreatment'] as const;
 

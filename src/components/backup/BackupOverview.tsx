@@ -11,9 +11,9 @@ import { DetailScreen } from '../common/DetailScreen';
 import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
 import { Notice } from '../common/Notice';
+import { TaskProgress } from '../common/TaskProgress';
 import { BackupStatusCard } from './BackupStatusCard';
 import { DisableBackupRow } from './DisableBackupRow';
-import { TaskProgress } from './TaskProgress';
 
 interface BackupOverviewProps {
   status: BackupStatus;

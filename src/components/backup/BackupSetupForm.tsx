@@ -21,8 +21,8 @@ import { HintText } from '../common/HintText';
 import { Notice } from '../common/Notice';
 import { RadioList } from '../common/RadioList';
 import { SwitchRow } from '../common/SwitchRow';
+import { TaskProgress } from '../common/TaskProgress';
 import { PassphraseField } from './PassphraseField';
-import { TaskProgress } from './TaskProgress';
 
 interface BackupSetupFormProps {
   isKeyMissing: boolean;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProgressAction } from '../../hooks/useProgressAction';
 import { exportJournal } from '../../services/export/exportJournal';
 import { Button } from '../common/Button';
-import { TaskProgress } from './TaskProgress';
+import { TaskProgress } from '../common/TaskProgress';
 
 interface ExportButtonProps {
   label: string;

@@ -8,9 +8,9 @@ import { EmptyState } from '../common/EmptyState';
 import { LinkRow } from '../common/LinkRow';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { SwitchRow } from '../common/SwitchRow';
+import { TaskProgress } from '../common/TaskProgress';
 import { PassphraseField } from './PassphraseField';
 import { RestoreErrorNotice } from './RestoreErrorNotice';
-import { TaskProgress } from './TaskProgress';
 
 interface RestoreFileStepProps {
   header: ReactNode;

@@ -10,9 +10,9 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Notice } from '../common/Notice';
 import { QueryView } from '../common/QueryView';
 import { ScreenFrame } from '../common/ScreenFrame';
+import { TaskProgress } from '../common/TaskProgress';
 import { ExportButton } from './ExportButton';
 import { JournalComparison } from './JournalComparison';
-import { TaskProgress } from './TaskProgress';
 
 interface RestorePreviewProps {
   header: ReactNode;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../common/AppText';
+import { Footnote } from '../common/Footnote';
 import { Row } from '../common/Row';
 
 interface ChartLegendProps {
@@ -11,17 +11,11 @@ interface ChartLegendProps {
 export function ChartLegend({ title, items }: ChartLegendProps): ReactNode {
   return (
     <Row isWrapping gap="md" style={styles.legend}>
-      {title !== undefined && (
-        <AppText variant="caption" color="mutedText">
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <Footnote>{title}</Footnote>}
       {items.map(({ label, fill }) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: fill }]} />
-          <AppText variant="caption" color="mutedText">
-            {label}
-          </AppText>
+          <Footnote>{label}</Footnote>
         </Row>
       ))}
     </Row>

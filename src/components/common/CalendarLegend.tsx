@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { AppText } from './AppText';
 import type { DayMark } from './CalendarDay';
+import { Footnote } from './Footnote';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
@@ -20,9 +20,7 @@ export function CalendarLegend({ marks }: CalendarLegendProps): ReactNode {
           <View style={[styles.swatch, background && { backgroundColor: colors[background] }]}>
             <Icon name={icon} size={12} color={color} />
           </View>
-          <AppText variant="caption" color="mutedText">
-            {label}
-          </AppText>
+          <Footnote>{label}</Footnote>
         </Row>
       ))}
     </Row>

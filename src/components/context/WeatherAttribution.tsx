@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { AppText } from '../common/AppText';
+import { Footnote } from '../common/Footnote';
 
 export function WeatherAttribution(): ReactNode {
   const { attribution } = useDependencies().weather;
-  return (
-    attribution !== null && (
-      <AppText variant="caption" color="mutedText">
-        {attribution}
-      </AppText>
-    )
-  );
+  return attribution !== null && <Footnote>{attribution}</Footnote>;
 }

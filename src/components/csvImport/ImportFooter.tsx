@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportFormState } from '../../hooks/useImportForm';
-import { TaskProgress } from '../backup/TaskProgress';
 import { Button } from '../common/Button';
+import { TaskProgress } from '../common/TaskProgress';
 
 interface ImportFooterProps {
   form: ImportFormState;

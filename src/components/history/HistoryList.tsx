@@ -12,6 +12,7 @@ import {
 import type { HistoryCriteria } from '../../types/history';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
+import { Footnote } from '../common/Footnote';
 import { QueryView } from '../common/QueryView';
 import { Row } from '../common/Row';
 import { HistoryRow } from './HistoryRow';
@@ -65,9 +66,7 @@ export function HistoryList({ criteria, header, emptyState }: HistoryListProps):
           <AppText role="heading" variant="overline" color="accentText">
             {formatMonth(section.month)}
           </AppText>
-          <AppText variant="caption" color="mutedText">
-            {describeCounts(section)}
-          </AppText>
+          <Footnote>{describeCounts(section)}</Footnote>
         </Row>
       )}
       renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween } from '../../domain/dates';
+import { countRangeDays } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { loadUntrackedRanges } from '../../services/tracking/untrackedRanges';
@@ -29,9 +29,7 @@ export function UntrackedRangesCard(): ReactNode {
               <LinkRow
                 key={range.startDate + range.endDate}
                 label={formatDateRange(range)}
-                description={t('common.dayCount', {
-                  count: countDaysBetween(range.startDate, range.endDate) + 1,
-                })}
+                description={t('common.dayCount', { count: countRangeDays(range) })}
                 onPress={() => setEditedRange(range)}
               />
             ))

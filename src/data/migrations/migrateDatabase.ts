@@ -4,7 +4,7 @@ import { INITIAL_SCHEMA } from './001-initialSchema';
 import { JOURNAL_REVISION } from './002-journalRevision';
 
 /** The script at index N upgrades `user_version` N to N + 1. A released script never changes. */
-export const MIGRATIONS = [INITIAL_SCHEMA, JOURNAL_REVISION];
+const MIGRATIONS = [INITIAL_SCHEMA, JOURNAL_REVISION];
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {

@@ -1,6 +1,6 @@
 import type { DateRange, Instant } from '../../types/primitives';
 import { collectAttackDates } from '../attacks/coverage';
-import { getEarlierDate, getMonthRange, listMonths } from '../dates';
+import { countRangeDays, getEarlierDate, getMonthRange, listMonths } from '../dates';
 import { computeEvidence, type Evidence } from '../evidence/computeEvidence';
 import { getInstantDate, toTimestampMs } from '../instants';
 import { computeOveruse } from '../overuse/summary';
@@ -25,7 +25,6 @@ import {
 } from './frequency';
 import { getAnalysisRanges } from './ranges';
 import { buildTimeline, isMigraine, selectTrackedDays, type TimelineDay } from './timeline';
-import { countRangeDays } from './trackedRanges';
 import { computeTreatmentResponse, listTreatmentWindows } from './treatmentResponse';
 
 /** A journal can be analysed as of an earlier `now`. Other tables are only read up to today. */

@@ -1,10 +1,6 @@
 import type { DateRange } from '../../types/primitives';
-import { countDaysBetween, getEarlierDate, getLaterDate, getTrailingRange } from '../dates';
+import { countRangeDays, getEarlierDate, getLaterDate, getTrailingRange } from '../dates';
 import { mergeDateRanges, subtractDateRange, type Tracking } from '../trackedDays';
-
-export function countRangeDays({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
-}
 
 /** Returns the last `maxDayCount` tracked days of `ranges`, as disjoint ranges in order. */
 export function selectLastTrackedDays(

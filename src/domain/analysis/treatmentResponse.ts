@@ -1,12 +1,12 @@
 import type { Journal } from '../../types/journal';
 import type { Medication } from '../../types/medication';
 import type { CalendarDate, DateRange } from '../../types/primitives';
-import { addDays, getEarlierDate } from '../dates';
+import { addDays, countRangeDays, getEarlierDate } from '../dates';
 import { getInstantDate } from '../instants';
 import { computeSum } from '../statistics/descriptive';
 import type { Tracking } from '../trackedDays';
 import { countDatesInRange } from './frequency';
-import { countRangeDays, selectLastTrackedDays } from './trackedRanges';
+import { selectLastTrackedDays } from './trackedRanges';
 
 export const MIN_RESPONSE_DAY_COUNT = 28;
 export const RATE_DAY_COUNT = 28;

@@ -12,7 +12,7 @@ import {
 export type AttackTimes = Pick<Attack, 'startAt' | 'endAt' | 'status'>;
 
 /** Caps an open attack, so that a forgotten close does not fill every later day. */
-export const MAX_OPEN_DURATION_MS = 72 * MS_PER_HOUR;
+const MAX_OPEN_DURATION_MS = 72 * MS_PER_HOUR;
 
 /** Returns whether `attack` is still open 72 h or more after its start. */
 export function isAttackUnclosed(attack: AttackTimes, now: Instant): boolean {

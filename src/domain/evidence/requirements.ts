@@ -11,14 +11,10 @@ export interface Requirement {
   minCount: number;
 }
 
-export function countTableDays({ exposedCount, unexposedCount }: ContingencyTable): number {
-  return exposedCount + unexposedCount;
-}
-
 /** Returns the first requirement that `table` does not meet, or null if it can be tested. */
 export function findUnmetRequirement(table: ContingencyTable): Requirement | null {
   const counts = {
-    days: countTableDays(table),
+    days: table.exposedCount + table.unexposedCount,
     onsets: table.exposedCaseCount + table.unexposedCaseCount,
     exposedDays: table.exposedCount,
     unexposedDays: table.unexposedCount,

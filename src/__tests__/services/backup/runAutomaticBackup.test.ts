@@ -8,7 +8,7 @@ import { startAttack } from '../../../services/attacks/startAttack';
 import { enableBackup } from '../../../services/backup/backupSetup';
 import { createBackup } from '../../../services/backup/createBackup';
 import { runAutomaticBackup } from '../../../services/backup/runAutomaticBackup';
-import { recordLaunch } from '../../../services/tracking/launchGap';
+import { recordLaunch } from '../../../services/tracking/journalGaps';
 
 const NEXT_DAY = '2026-07-01T00:10:00+02:00';
 

@@ -14,9 +14,9 @@ import { AppText } from '../../common/AppText';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
+import { Footnote } from '../../common/Footnote';
 import { Icon, type IconName } from '../../common/Icon';
 import { Row } from '../../common/Row';
-import { Footnote } from '../Footnote';
 
 const CATEGORY_ICONS: Record<ExposureCategory, IconName> = {
   weather: 'partly-sunny-outline',

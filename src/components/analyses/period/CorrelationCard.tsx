@@ -5,8 +5,8 @@ import { MIN_CORRELATION_SAMPLE_COUNT } from '../../../domain/analysis/correlati
 import { getFactorLabel } from '../../../i18n/analysisText';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
+import { Footnote } from '../../common/Footnote';
 import { Notice } from '../../common/Notice';
-import { Footnote } from '../Footnote';
 import { SampleProgress } from '../SampleProgress';
 import { ShowMoreButton } from '../ShowMoreButton';
 import { CorrelationTable } from './CorrelationTable';

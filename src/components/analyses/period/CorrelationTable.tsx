@@ -8,9 +8,9 @@ import { AppText } from '../../common/AppText';
 import { Badge } from '../../common/Badge';
 import { Column } from '../../common/Column';
 import { Divider } from '../../common/Divider';
+import { Footnote } from '../../common/Footnote';
 import { joinLabels } from '../../common/joinLabels';
 import { Row } from '../../common/Row';
-import { Footnote } from '../Footnote';
 import { formatNullable } from '../formatNullable';
 
 const R_COLUMN_WIDTH = 40;

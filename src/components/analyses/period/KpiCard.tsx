@@ -4,8 +4,8 @@ import type { Analysis } from '../../../domain/analysis/analysisTypes';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MAX_INTENSITY } from '../../../types/attack';
 import { Card } from '../../common/Card';
+import { Footnote } from '../../common/Footnote';
 import { StatGrid } from '../../common/StatGrid';
-import { Footnote } from '../Footnote';
 import { formatNullable } from '../formatNullable';
 
 export function KpiCard({ period, kpis }: Pick<Analysis, 'period' | 'kpis'>): ReactNode {

@@ -7,9 +7,9 @@ import { ChartCard } from '../../charts/ChartCard';
 import { ChartLegend } from '../../charts/ChartLegend';
 import { CountBarChart } from '../../charts/CountBarChart';
 import { Column } from '../../common/Column';
+import { Footnote } from '../../common/Footnote';
 import { HintText } from '../../common/HintText';
 import { joinLabels } from '../../common/joinLabels';
-import { Footnote } from '../Footnote';
 
 /** A month without a tracked day or a record is unknown, and must not be drawn as 0. */
 function hasData({ trackedDayCount, headacheDayCount, overuse }: MonthSummary): boolean {

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '../../../domain/analysis/analysisTypes';
-import { addDays } from '../../../domain/dates';
+import { REFERENCE_WEEK } from '../../../domain/monthGrid';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { capitalizeText } from '../../../i18n/formatter';
 import { CountBarChart } from '../../charts/CountBarChart';
-import { Footnote } from '../Footnote';
+import { Footnote } from '../../common/Footnote';
 import { AttackCountCard } from './AttackCountCard';
-
-/** Any Monday gives the weekday names. */
-const REFERENCE_MONDAY = '2024-01-01';
 
 export function OnsetCards({ onsets }: Pick<Analysis, 'onsets'>): ReactNode {
   const { t } = useTranslation();
@@ -24,8 +21,8 @@ export function OnsetCards({ onsets }: Pick<Analysis, 'onsets'>): ReactNode {
     return { label, shortLabel, count: onsetCount };
   });
 
-  const weekdays = onsets.byWeekday.map((count, weekdayIndex) => {
-    const date = addDays(REFERENCE_MONDAY, weekdayIndex);
+  const weekdays = REFERENCE_WEEK.map((date, weekdayIndex) => {
+    const count = onsets.byWeekday[weekdayIndex] ?? 0;
     const label = capitalizeText(formatDate(date, 'weekday'));
     return { label, shortLabel: formatDate(date, 'weekdayShort'), count };
   });

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Column } from '../common/Column';
-import { HintText } from '../common/HintText';
-import { ProgressBar } from '../common/ProgressBar';
-import { Row } from '../common/Row';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Column';
+import { HintText } from './HintText';
+import { ProgressBar } from './ProgressBar';
+import { Row } from './Row';
 
 interface TaskProgressProps {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 interface FootnoteProps {
   children: ReactNode;
