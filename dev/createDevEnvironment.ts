@@ -78,7 +78,7 @@ export function createDevEnvironment(): DevEnvironment {
       flags: makeFallible('flags', createFlagStore(STORAGE_NAME)),
       haptics: makeFallible('haptics', createFakeHaptics()),
       notifications: makeFallible('notifications', notifications),
-      weather: makeFallible('weather', createFakeWeatherSource()),
+      weather: makeFallible('weather', { ...createFakeWeatherSource(), attribution: null }),
       location: makeFallible('location', location),
       health: makeFallible('health', health),
       files: makeFallible('files', files),

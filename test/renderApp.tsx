@@ -3,6 +3,7 @@ import { App } from '../app/App';
 import { yieldToEventLoop } from '../src/services/yieldToEventLoop';
 import type { Dependencies } from '../src/types/dependencies';
 import type { TestDependencies } from './createTestDependencies';
+import type { Step } from './screenPaths';
 import { TEST_COMPONENTS } from './testComponents';
 
 type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
@@ -12,8 +13,13 @@ export function flushUpdates() {
   return act(yieldToEventLoop);
 }
 
+export function mountApp(dependencies: Dependencies) {
+  return render(<App dependencies={{ ...dependencies, components: TEST_COMPONENTS }} />);
+}
+
+/** Mounts the app and waits for its first screen. */
 export async function renderApp(dependencies: Dependencies) {
-  const view = render(<App dependencies={{ ...dependencies, components: TEST_COMPONENTS }} />);
+  const view = mountApp(dependencies);
   await flushUpdates();
   await screen.findAllByRole('button');
   await flushUpdates();
@@ -23,6 +29,12 @@ export async function renderApp(dependencies: Dependencies) {
 export async function pressControl(role: ControlRole, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await flushUpdates();
+}
+
+export async function pressSteps(steps: Step[]) {
+  for (const [role, name] of steps) {
+    await pressControl(role, name);
+  }
 }
 
 export function pressButton(name: string | RegExp) {

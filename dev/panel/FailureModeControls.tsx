@@ -2,9 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { ChipSelect } from '../../src/components/common/ChipSelect';
 import { SegmentedControl } from '../../src/components/common/SegmentedControl';
 import { useFailureModeStore } from '../createDevEnvironment';
-import { FAILURE_MODES, FALLIBLE_ADAPTER_NAMES } from '../failureModes';
+import { FAILURE_MODES, type FailureMode, FALLIBLE_ADAPTER_NAMES } from '../failureModes';
 
 const ADAPTER_NAMES = [...FALLIBLE_ADAPTER_NAMES, 'database'];
+
+/** The database returns what its caller's operation returns, so it cannot be empty. */
+function listModes(adapterName: string): FailureMode[] {
+  return FAILURE_MODES.filter((mode) => adapterName !== 'database' || mode !== 'empty');
+}
 
 export function FailureModeControls(): ReactNode {
   const modes = useFailureModeStore();
@@ -26,7 +31,7 @@ export function FailureModeControls(): ReactNode {
       {adapterName !== null && (
         <SegmentedControl
           label="Failure mode"
-          options={FAILURE_MODES.map((mode) => ({ value: mode, label: mode }))}
+          options={listModes(adapterName).map((mode) => ({ value: mode, label: mode }))}
           value={modes[adapterName] ?? 'none'}
           onChange={(mode) => useFailureModeStore.setState({ [adapterName]: mode })}
         />

@@ -1,19 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { applyPrivacyProtections } from '../services/security/applyPrivacyProtections';
-import { useAction } from './useAction';
+import { useEffect } from 'react';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { runJob } from '../services/jobs/runJobs';
+import { recordOutcome } from '../stores/failureStore';
 
 /** Applies the protections whenever the app becomes active, which also retries a failure. */
 export function usePrivacyProtections(isActive: boolean): void {
-  const { t } = useTranslation();
-  const protection = useAction(applyPrivacyProtections, {
-    errorMessage: t('security.protectionFailed'),
-  });
-  const applyProtections = useEffectEvent(protection.runAction);
+  const dependencies = useDependencies();
 
   useEffect(() => {
     if (isActive) {
-      void applyProtections();
+      void runJob(dependencies, 'applyPrivacyProtections', recordOutcome);
     }
-  }, [isActive]);
+  }, [dependencies, isActive]);
 }

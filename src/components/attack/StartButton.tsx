@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useHaptic } from '../../hooks/useHaptic';
-import { startAttack } from '../../services/attacks/startAttack';
+import { startAttackInApp } from '../../services/attacks/startAttack';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -19,7 +19,7 @@ export function StartButton({ onStarted }: StartButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const playHaptic = useHaptic();
-  const start = useAction(startAttack, {
+  const start = useAction(startAttackInApp, {
     errorMessage: t('attack.start.failed'),
     onSuccess() {
       playHaptic('success');
@@ -32,7 +32,7 @@ export function StartButton({ onStarted }: StartButtonProps): ReactNode {
     <Touchable
       aria-label={t('attack.start.action')}
       accessibilityHint={t('attack.start.hint')}
-      onPress={() => start.runAction({ source: 'phone' })}
+      onPress={() => start.runAction()}
       style={styles.button}
     >
       <LinearGradient

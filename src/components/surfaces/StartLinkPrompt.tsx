@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useAction } from '../../hooks/useAction';
 import { useHaptic } from '../../hooks/useHaptic';
-import { startAttack } from '../../services/attacks/startAttack';
+import { startAttackInApp } from '../../services/attacks/startAttack';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -15,7 +15,7 @@ export function StartLinkPrompt(): ReactNode {
   const playHaptic = useHaptic();
   const [isOpen, setIsOpen] = useState(false);
   const closePrompt = (): void => setIsOpen(false);
-  const start = useAction(startAttack, {
+  const start = useAction(startAttackInApp, {
     successMessage: t('attack.start.done'),
     errorMessage: t('attack.start.failed'),
     onSuccess() {
@@ -35,7 +35,7 @@ export function StartLinkPrompt(): ReactNode {
       <Button
         label={t('surfaces.link.confirm')}
         isDisabled={start.isRunning}
-        onPress={() => start.runAction({ source: 'phone' })}
+        onPress={() => start.runAction()}
       />
       <Button variant="plain" label={t('common.cancel')} onPress={closePrompt} />
     </Dialog>

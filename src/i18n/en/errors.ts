@@ -22,6 +22,7 @@ export const errors = {
     runAutomaticBackup: 'The automatic backup could not run',
     recordLaunch: 'Tracked days could not be updated',
     deleteTemporaryFiles: 'Temporary files could not be removed',
+    applyPrivacyProtections: 'A privacy protection could not be turned on',
     backgroundTask: 'Background updates could not be set up',
     flags: 'Display preferences could not be read or saved',
   },

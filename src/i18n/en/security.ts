@@ -23,5 +23,4 @@ export const security = {
       description: 'Your phone’s automatic cloud backup does not receive it.',
     },
   },
-  protectionFailed: 'A privacy protection could not be turned on',
 };

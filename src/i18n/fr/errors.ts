@@ -22,6 +22,7 @@ export const errors = {
     runAutomaticBackup: 'La sauvegarde automatique n’a pas pu être lancée',
     recordLaunch: 'Les jours suivis n’ont pas pu être mis à jour',
     deleteTemporaryFiles: 'Les fichiers temporaires n’ont pas pu être supprimés',
+    applyPrivacyProtections: 'Une protection de la vie privée n’a pas pu être activée',
     backgroundTask: 'Les mises à jour en arrière-plan n’ont pas pu être activées',
     flags: 'Les préférences d’affichage n’ont pas pu être lues ou enregistrées',
   },

@@ -24,5 +24,4 @@ export const security = {
       description: 'La sauvegarde automatique du téléphone ne le reçoit pas.',
     },
   },
-  protectionFailed: 'Une protection de la vie privée n’a pas pu être activée',
 };

@@ -15,6 +15,7 @@ import type { Attack, StartRequest } from '../../types/attack';
 import type { SqlConnection } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { Instant } from '../../types/primitives';
+import { applyTimeout } from '../timeout';
 
 /** A tap in the app. A queued tap has its own `id` and `requestedAt`. */
 type DirectRequest = Pick<StartRequest, 'source'>;
@@ -83,4 +84,9 @@ export function startAttack(
       ...(await listAttacksAround(connection, requestedAt)),
     ]);
   });
+}
+
+/** Rejects if the database does not answer, so that the user does not believe the attack is logged. */
+export function startAttackInApp(dependencies: Dependencies): Promise<Attack> {
+  return applyTimeout(startAttack(dependencies, { source: 'phone' }), 'startAttack');
 }

@@ -6,6 +6,7 @@ import { runAutomaticBackup } from '../backup/runAutomaticBackup';
 import { captureNewSnapshots } from '../context/captureNewSnapshots';
 import { refreshContext } from '../context/refreshContext';
 import { syncReminders } from '../reminders/syncReminders';
+import { applyPrivacyProtections } from '../security/applyPrivacyProtections';
 import { ingestStartRequests } from '../surfaces/ingestStartRequests';
 import { publishSurfaceState } from '../surfaces/publishSurfaceState';
 import { applyTimeout } from '../timeout';
@@ -20,6 +21,7 @@ const JOBS = {
   refreshContext: coalesceRuns(refreshContext),
   runAutomaticBackup: coalesceRuns(runAutomaticBackup),
   recordLaunch,
+  applyPrivacyProtections,
   deleteTemporaryFiles: ({ files }: Dependencies) =>
     applyTimeout(files.deleteTemporaryFiles(), 'files.deleteTemporaryFiles'),
 };
