@@ -71,13 +71,9 @@ export function setUpPreview() {
     });
     testContext.after(() => context.close());
     const page = await context.newPage();
-    const requestUrls: string[] = [];
-    const pageErrors: string[] = [];
-    context.on('request', (request) => requestUrls.push(request.url()));
-    page.on('pageerror', (error) => pageErrors.push(error.message));
     page.setDefaultTimeout(60_000);
     await page.goto(`${origin}/${query}`, { timeout: STARTUP_TIMEOUT_MS });
-    return { page, origin, requestUrls, pageErrors };
+    return page;
   };
 }
 
