@@ -1,15 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { Divider } from '../common/Divider';
 import { joinLabels } from '../common/joinLabels';
 import { Row } from '../common/Row';
 import { ValueRow } from '../common/ValueRow';
-
-/** Above this, words no longer fit their column, so each row becomes a list of values. */
-const MAX_COLUMNAR_FONT_SCALE = 1.2;
 
 export interface TableData {
   /** The first column names each row. */
@@ -44,7 +42,7 @@ function TableCells({ cells, isHeader = false }: TableCellsProps): ReactNode {
 /** Phone screen readers have no table navigation, so each row is read with its column headers. */
 export function DataTable({ headers, rows }: TableData): ReactNode {
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_COLUMNAR_FONT_SCALE;
+  const isStacked = useIsTextLarge();
 
   function describeRow([name, ...values]: string[]): string {
     const labelledValues = values.map((value, valueIndex) =>

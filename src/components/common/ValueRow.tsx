@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
@@ -12,12 +13,20 @@ interface ValueRowProps {
 /** A read-only label and value, which the screen reader reads as one item. */
 export function ValueRow({ label, value }: ValueRowProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row accessible role="group" aria-label={t('format.labelValue', { label, value })} gap="md">
-      <AppText variant="small" color="mutedText" style={styles.label}>
+    <Row
+      accessible
+      role="group"
+      aria-label={t('format.labelValue', { label, value })}
+      isWrapping={isTextLarge}
+      gap={isTextLarge ? 'xs' : 'md'}
+      style={styles.row}
+    >
+      <AppText variant="small" color="mutedText" style={!isTextLarge && styles.label}>
         {label}
       </AppText>
-      <AppText variant="small" isStrong align="right" style={styles.value}>
+      <AppText variant="small" isStrong align="right" style={!isTextLarge && styles.value}>
         {value}
       </AppText>
     </Row>
@@ -25,6 +34,7 @@ export function ValueRow({ label, value }: ValueRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
   label: { flex: 1 },
   value: { maxWidth: '55%' },
 });

@@ -38,7 +38,9 @@ export function IntakeCalendar(): ReactNode {
       <QueryView query={query}>
         {(intakes) =>
           intakes.length === 0 ? (
-            <EmptyState icon="leaf-outline" title={t('medications.intakes.empty')} />
+            <Card>
+              <EmptyState icon="leaf-outline" title={t('medications.intakes.empty')} />
+            </Card>
           ) : (
             <Card title={t('medications.intakes.count', { count: intakes.length })}>
               {intakes.map((intake) => (

@@ -27,11 +27,13 @@ export function MedicationList({ medications }: MedicationListProps): ReactNode 
 
   if (medications.length === 0) {
     return (
-      <EmptyState
-        icon="medkit-outline"
-        title={t('medications.empty')}
-        message={t('medications.emptyHint')}
-      />
+      <Card>
+        <EmptyState
+          icon="medkit-outline"
+          title={t('medications.empty')}
+          message={t('medications.emptyHint')}
+        />
+      </Card>
     );
   }
   return SECTIONS.filter((section) => medicationsBySection.has(section)).map((section) => (
