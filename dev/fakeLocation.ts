@@ -1,7 +1,7 @@
 import type { PermissionStatus } from '../src/types/device';
 import type { Coordinates, LocationSource } from '../src/types/location';
 
-const LYON: Coordinates = { latitude: 45.764043, longitude: 4.835659 };
+export const LYON: Coordinates = { latitude: 45.764043, longitude: 4.835659 };
 
 export interface FakeLocationSource extends LocationSource {
   setPermissionStatus(status: PermissionStatus): void;

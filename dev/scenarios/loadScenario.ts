@@ -1,3 +1,4 @@
+import { latestWeatherState, NO_WEATHER } from '../../src/data/contextState';
 import { clearDeviceState } from '../../src/data/deviceState';
 import { replaceJournal } from '../../src/data/journalRepository';
 import { getNow, getToday } from '../../src/domain/instants';
@@ -6,6 +7,7 @@ import type { Dependencies } from '../../src/types/dependencies';
 import type { Clock } from '../../src/types/device';
 import { type Journal, JOURNAL_FORMAT_VERSION, journalSchema } from '../../src/types/journal';
 import type { Language } from '../../src/types/settings';
+import { LYON } from '../fakeLocation';
 import { addRecentOveruse } from './addRecentOveruse';
 import { generateJournal } from './generateJournal';
 
@@ -35,6 +37,9 @@ export async function loadJournal(dependencies: Dependencies, journal: Journal):
   const settings = { ...journal.settings, disclaimerAcceptedAt };
   await dependencies.database.runTransaction(async (connection) => {
     await clearDeviceState(connection);
+    // The patient has never moved, so a past attack gets its weather.
+    const location = { ...LYON, startMs: 0, endMs: 0 };
+    await latestWeatherState.setValue(connection, { ...NO_WEATHER, location });
     await replaceJournal(connection, { ...journal, settings });
   });
   updateFlags(dependencies, { isOnboardingInProgress: false });

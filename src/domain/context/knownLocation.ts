@@ -6,11 +6,17 @@ import { roundNumber } from './rounding';
 const EARTH_RADIUS_KM = 6_371;
 const MAX_SAME_AREA_DISTANCE_KM = 50;
 
-/** How long before and after a position fix the user is taken to be in its area. */
+/** How long after a position fix the user is taken to be in its area. */
 const FIX_VALIDITY_MS = 6 * MS_PER_HOUR;
 
 /** The latest rounded coordinates, and the time during which the user is taken to be near them. */
 export interface KnownLocation extends Coordinates, TimeRange {}
+
+export interface PreviousCapture {
+  location: KnownLocation | null;
+  /** After a restore, or weather being turned off, the journal has weather from an unknown position. */
+  hasStoredWeather: boolean;
+}
 
 /** Two decimals are about 1 km. */
 export function roundCoordinates({ latitude, longitude }: Coordinates): Coordinates {
@@ -29,17 +35,23 @@ function computeDistanceKm(first: Coordinates, second: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
-function getArrivalMs(previous: KnownLocation | null, fix: Coordinates, fixMs: number): number {
-  if (previous === null) {
-    return fixMs - FIX_VALIDITY_MS;
+function getArrivalMs(
+  { location, hasStoredWeather }: PreviousCapture,
+  fix: Coordinates,
+  fixMs: number,
+): number {
+  if (location === null && !hasStoredWeather) {
+    // The first fix reveals no move, so it also stands for the past.
+    return 0;
   }
   // After a move the arrival time is unknown. One hour covers an attack that has just been logged.
-  const isSameArea = computeDistanceKm(previous, fix) <= MAX_SAME_AREA_DISTANCE_KM;
-  return isSameArea ? previous.startMs : fixMs - MS_PER_HOUR;
+  const isSameArea =
+    location !== null && computeDistanceKm(location, fix) <= MAX_SAME_AREA_DISTANCE_KM;
+  return isSameArea ? location.startMs : fixMs - MS_PER_HOUR;
 }
 
 export function applyPositionFix(
-  previous: KnownLocation | null,
+  previous: PreviousCapture,
   fix: Coordinates,
   fixMs: number,
 ): KnownLocation {

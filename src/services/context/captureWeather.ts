@@ -1,3 +1,4 @@
+import { findLatestValueDates } from '../../data/contextRepository';
 import { type LatestWeather, latestWeatherState } from '../../data/contextState';
 import {
   applyPositionFix,
@@ -11,6 +12,7 @@ import { MS_PER_DAY } from '../../domain/dates';
 import { getInstantDate, MS_PER_HOUR, toTimestampMs } from '../../domain/instants';
 import type { SqlOperation } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
+import type { Instant } from '../../types/primitives';
 import type { AirQualitySample, WeatherSample } from '../../types/weather';
 import { applyTimeout } from '../timeout';
 import type { Capture } from './capture';
@@ -27,24 +29,27 @@ interface WeatherReading {
 
 const EMPTY_READING = { targets: [], weatherSamples: null, airQualitySamples: null };
 
-/** Returns `latestWeather` with the device's current position, if the device can determine it. */
-async function updateLocation(
-  dependencies: Dependencies,
-  latestWeather: LatestWeather,
-  nowMs: number,
-): Promise<LatestWeather> {
+/** Returns the stored weather state with the device's position, if the device can determine it. */
+async function updateLocation(dependencies: Dependencies, now: Instant): Promise<LatestWeather> {
   // Having no fix is ordinary: in the background, indoors, or with location services off.
   const fix = await applyTimeout(
     dependencies.location.getCoordinates(),
     'location.getCoordinates',
   ).catch(() => null);
-  if (fix === null) {
-    return latestWeather;
-  }
-  const location = applyPositionFix(latestWeather.location, fix, nowMs);
-  const isSameArea = location.startMs === latestWeather.location?.startMs;
-  const pressureSeries = isSameArea ? latestWeather.pressureSeries : null;
-  return { ...latestWeather, location, pressureSeries };
+
+  return dependencies.database.runQuery(async (connection) => {
+    const latestWeather = await latestWeatherState.getValue(connection);
+    if (fix === null) {
+      return latestWeather;
+    }
+    const startDate = getCaptureStartDate(getInstantDate(now));
+    const dates = await findLatestValueDates(connection, { weather: 'pressureHpa' }, startDate);
+    const previous = { location: latestWeather.location, hasStoredWeather: dates.weather !== null };
+    const location = applyPositionFix(previous, fix, toTimestampMs(now));
+    const isSameArea = location.startMs === latestWeather.location?.startMs;
+    const pressureSeries = isSameArea ? latestWeather.pressureSeries : null;
+    return { ...latestWeather, location, pressureSeries };
+  });
 }
 
 /** The range covers the 24 h before each target, and the pressure trend. */
@@ -70,15 +75,14 @@ async function readWeather(
   requestedTargets: ContextTarget[],
 ): Promise<WeatherReading> {
   const nowMs = toTimestampMs(capture.now);
-  const storedWeather = await dependencies.database.runQuery(latestWeatherState.getValue);
   if ((await loadLocationPermission(dependencies)) !== 'granted') {
-    const { location } = storedWeather;
+    const { location } = await dependencies.database.runQuery(latestWeatherState.getValue);
     return {
       ...EMPTY_READING,
       latestWeather: { outcome: 'noPermission', location, pressureSeries: null },
     };
   }
-  const { location, pressureSeries } = await updateLocation(dependencies, storedWeather, nowMs);
+  const { location, pressureSeries } = await updateLocation(dependencies, capture.now);
   if (location === null || !isLocationKnownAt(location, nowMs)) {
     return { ...EMPTY_READING, latestWeather: { outcome: 'noLocation', location, pressureSeries } };
   }

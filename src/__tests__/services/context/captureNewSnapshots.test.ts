@@ -1,4 +1,4 @@
-import { buildAttack } from '../../../../test/builders';
+import { buildAttack, buildDailyContext } from '../../../../test/builders';
 import { runDuringNextCall } from '../../../../test/contextHelpers';
 import { createTestDependencies, readStoredJournal } from '../../../../test/createTestDependencies';
 import { updateAttack } from '../../../data/attackRepository';
@@ -95,8 +95,19 @@ describe('a new snapshot', () => {
     expect((await readSnapshot(dependencies))?.restingHr).toBe(71);
   });
 
-  it('has no weather for a time before the location was known', async () => {
+  it('has the weather of a past attack in a journal with no known move', async () => {
     const dependencies = await createJournalWithAttack('2026-06-29T10:00:00+02:00');
+
+    await captureNewSnapshots(dependencies);
+
+    expect((await readSnapshot(dependencies))?.pressureHpa).toBe(1016.4);
+  });
+
+  it('has no past weather when earlier weather came from an unknown position', async () => {
+    const dependencies = await createTestDependencies({
+      attacks: [buildAttack({ id: ATTACK_ID, startAt: '2026-06-29T10:00:00+02:00' })],
+      dailyContexts: [buildDailyContext({ date: '2026-06-20', pressureHpa: 1013 })],
+    });
 
     await captureNewSnapshots(dependencies);
 
