@@ -1,5 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,3 +9,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The default cleanup first yields to the event loop, where navigation timers fire outside act.
+afterEach(cleanupAsync);
