@@ -25,6 +25,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a worker also pays for transforming React Native.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the run on two cores.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...sharedConfig, displayName: 'node', testMatch: ['**/*.test.ts'] },
